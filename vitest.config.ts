@@ -1,0 +1,10 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{domain,server,dev,test,bench}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'dev/app/**'],
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+  },
+});
