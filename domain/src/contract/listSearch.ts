@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { convertToKopecks } from '../money/kopecks';
+import { packSchema, type Pack } from './catalogue';
+import { MAX_LINE_COUNT } from './limits';
+import type { Offer } from './offers';
+import { lineQuantitySchema, medicineIdSchema, timestampSchema } from './primitives';
+
+const listItemSchema = z.object({ medicineId: medicineIdSchema, qty: lineQuantitySchema });
+export type ListItem = z.infer<typeof listItemSchema>;
+
+export const listItemsSchema = z
+  .array(listItemSchema)
+  .max(MAX_LINE_COUNT, `В списке может быть не больше ${MAX_LINE_COUNT} лекарств`);
+
+export const listSearchRequestSchema = z.object({
+  items: listItemsSchema.min(1, 'В списке нет ни одного лекарства'),
+});
+
+/** Offers as parallel arrays, which are several times smaller than objects. */
+export const listSearchResponseSchema = z.object({
+  directoryVersion: z.int(),
+  pharmacyIds: z.array(z.string()),
+  /** Parallel to `pharmacyIds`. */
+  pharmacyUpdatedAt: z.array(timestampSchema),
+  /** One entry for each distinct pack, in request order; lines of one pack are summed. */
+  items: z.array(
+    z.object({
+      medicineId: medicineIdSchema,
+      qty: z.int(),
+      pack: packSchema,
+      /** Indexes into `pharmacyIds`. */
+      pharmacyIndexes: z.array(z.number()),
+      /** Indexes into `pack.makers`. */
+      makerIndexes: z.array(z.number()),
+      pricesInRoubles: z.array(z.number()),
+      quantities: z.array(z.number()),
+    }),
+  ),
+});
+export type ListSearchResponse = z.infer<typeof listSearchResponseSchema>;
+
+/** A requested pack with all its offers in the city, including those with too small a quantity. */
+export interface ListItemOffers extends ListItem {
+  pack: Pack;
+  offers: Offer[];
+}
+
+export interface ListOffers {
+  directoryVersion: number;
+  items: ListItemOffers[];
+}
+
+export function decodeListOffers(response: ListSearchResponse): ListOffers {
+  return {
+    directoryVersion: response.directoryVersion,
+    items: response.items.map((item) => ({
+      medicineId: item.medicineId,
+      qty: item.qty,
+      pack: item.pack,
+      offers: item.pharmacyIndexes.map((pharmacyIndex, offerIndex) => ({
+        pharmacyId: response.pharmacyIds[pharmacyIndex],
+        medicineId: item.pack.makers[item.makerIndexes[offerIndex]].medicineId,
+        price: convertToKopecks(item.pricesInRoubles[offerIndex]),
+        quantity: item.quantities[offerIndex],
+        updatedAt: response.pharmacyUpdatedAt[pharmacyIndex],
+      })),
+    })),
+  };
+}
