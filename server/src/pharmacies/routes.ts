@@ -1,0 +1,4 @@
+import type { RouteDependencies } from '../http/routeDependencies';
+import type { Router } from '../http/router';
+
+export function registerPharmacyRoutes(router: Router, dependencies: RouteDependencies): void {}
