@@ -1,0 +1,6 @@
+/** Keeps the session token. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  saveToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}
