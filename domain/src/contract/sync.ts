@@ -3,9 +3,13 @@ import { MAX_LIST_NAME_LENGTH } from './limits';
 import { listItemsSchema } from './listSearch';
 import { medicineIdSchema, textSchema, timestampSchema, uuidSchema } from './primitives';
 
-export const listNameSchema = textSchema
-  .min(1, 'Введите название списка')
-  .max(MAX_LIST_NAME_LENGTH, `Название — не длиннее ${MAX_LIST_NAME_LENGTH} символов`);
+const EMPTY_LIST_NAME_MESSAGE = 'Введите название списка';
+
+const storedListNameSchema = textSchema.max(
+  MAX_LIST_NAME_LENGTH,
+  `Название — не длиннее ${MAX_LIST_NAME_LENGTH} символов`,
+);
+export const listNameSchema = storedListNameSchema.min(1, EMPTY_LIST_NAME_MESSAGE);
 
 /** `isDeleted` records an un-starring; a later `updatedAt` can star the medicine again. */
 export const favouriteSchema = z.object({
@@ -17,14 +21,20 @@ export const favouriteSchema = z.object({
 export type Favourite = z.infer<typeof favouriteSchema>;
 
 /** `isDeleted` is final, whatever the `updatedAt` of another version. */
-export const medListSchema = z.object({
-  id: uuidSchema,
-  name: listNameSchema,
-  items: listItemsSchema,
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-  isDeleted: z.boolean(),
-});
+export const medListSchema = z
+  .object({
+    id: uuidSchema,
+    /** Empty in a deleted list, as is `items`. */
+    name: storedListNameSchema,
+    items: listItemsSchema,
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    isDeleted: z.boolean(),
+  })
+  .refine((list) => list.isDeleted || list.name !== '', {
+    path: ['name'],
+    error: EMPTY_LIST_NAME_MESSAGE,
+  });
 export type MedList = z.infer<typeof medListSchema>;
 
 /** The request and the response of `PUT /v1/sync`. */
