@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{domain,server,dev,test,bench}/**/*.test.ts'],
-    exclude: ['**/node_modules/**', 'dev/app/**'],
+    exclude: ['**/node_modules/**', 'dev/app/**', 'test/browser/**'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },
