@@ -1,9 +1,11 @@
+import type { CatalogueRow } from '@medunitsa/domain/catalogue/catalogueRow';
 import { AMOUNT_UNITS } from '@medunitsa/domain/contract/catalogue';
 import {
   boolean,
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   text,
   timestamp,
@@ -44,14 +46,14 @@ export const medicines = pgTable(
   'medicines',
   {
     id: integer().primaryKey().generatedAlwaysAsIdentity(),
-    key: text().notNull().unique(),
     packId: integer()
       .notNull()
       .references(() => packs.id),
     /** Digits without leading zeros. A barcode shared by different packs matches no stock. */
     barcode: text(),
     manufacturer: text().notNull(),
-    activeIngredients: text().array().notNull(),
+    /** The imported row. Each import derives every pack and product from all of these. */
+    sourceRow: jsonb().$type<CatalogueRow>().notNull(),
   },
   (table) => [
     index('medicines_barcode_index').on(table.barcode),

@@ -1,0 +1,1 @@
+ALTER TABLE "medicines" ADD COLUMN "source_row" jsonb NOT NULL;
