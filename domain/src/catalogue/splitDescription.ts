@@ -1,0 +1,77 @@
+import type { CatalogueRow } from './catalogueRow';
+import { NUMBER_SOURCE, normaliseNumbers } from './decimals';
+import { cleanText } from './spelling';
+
+export type Description = Pick<CatalogueRow, 'form' | 'dosage' | 'packText'>;
+
+/** The first number or container outside brackets, where the form's own words end. */
+const FORM_END_PATTERN =
+  /(?<=[ ,])(?:\d|№|(?:флакон|ампул|туб[аы]|банк[аи]|пакет|шприц|блистер|упаковк|пачк))(?![^(]*\))/i;
+
+const STRENGTH_UNIT_SOURCE = String.raw`(?:(?:тыс|млн)\.? ?)?(?:мкг|мг йода|мг|г|%|(?:анти-[ХX][аa] )?[МM][ЕE]|ЕД(?:\.Евр\.Ф\.?)?|КОЕ|КИЕ|АТрЕ|ммоль)(?![а-я])`;
+const DENOMINATOR_SOURCE = String.raw` ?/ ?(?:${NUMBER_SOURCE} ?)?(?:мл|л|г|доз[ау]|ч|сут)(?![а-я])`;
+const COMPONENT_SOURCE = `${NUMBER_SOURCE} ?${STRENGTH_UNIT_SOURCE}(?:${DENOMINATOR_SOURCE})?`;
+const LEADING_STRENGTH_PATTERN = new RegExp(
+  String.raw`^(?:(?:${COMPONENT_SOURCE}|${NUMBER_SOURCE}) ?\+ ?)*${COMPONENT_SOURCE}`,
+  'i',
+);
+const GRAMS_PATTERN = new RegExp(`^${NUMBER_SOURCE} ?г$`, 'i');
+const CONTENTS_PATTERN = new RegExp(`^${NUMBER_SOURCE} ?(?:мл|л|доз[аы]?)(?![а-я/])`, 'i');
+/** Forms whose unit can weigh grams of the ingredient; for the others, grams are the net mass. */
+const GRAM_STRENGTH_FORM_PATTERN = /таблет|капсул|суппозитор|драже|инъекц|инфуз|введения/i;
+
+function normaliseField(text: string): string {
+  return normaliseNumbers(cleanText(text).replace(/\|/g, '/'));
+}
+
+function splitLeadingStrength(text: string, form: string): Omit<Description, 'form'> {
+  const dosage = LEADING_STRENGTH_PATTERN.exec(text)?.[0] ?? '';
+  const isNetMass = GRAMS_PATTERN.test(dosage) && !GRAM_STRENGTH_FORM_PATTERN.test(form);
+  if (isNetMass) return { dosage: '', packText: text };
+  return { dosage, packText: text.slice(dosage.length) };
+}
+
+/** Joins two parts of one text that was cut at a decimal comma, a «+», a «/» or between phrases. */
+function joinFragments(left: string, right: string): string {
+  if (left === '' || /[+/]$/.test(left) || right.startsWith('/')) return left + right;
+  const isCutAtDecimalComma = /(?:^|[+/] ?)\d+$/.test(left) && /^\d/.test(right);
+  return isCutAtDecimalComma ? normaliseNumbers(`${left},${right}`) : `${left}, ${right}`;
+}
+
+function startsWithPhrase(text: string, phrase: string): boolean {
+  return text.startsWith(phrase) && !/\d/.test(text.charAt(phrase.length));
+}
+
+/** `formTail` either repeats `dosage`, is its first fragment, or adds to the pack text. */
+function mergeFormTail(formTail: string, { form, dosage, packText }: Description): Description {
+  if (dosage === '') {
+    return { form, ...splitLeadingStrength(joinFragments(formTail, packText), form) };
+  }
+  if (formTail === '' || startsWithPhrase(dosage, formTail)) return { form, dosage, packText };
+  if (/^\d+$|[+/]$/.test(formTail)) {
+    return { form, dosage: joinFragments(formTail, dosage), packText };
+  }
+  const tail = splitLeadingStrength(formTail, form);
+  return {
+    form,
+    dosage: startsWithPhrase(tail.dosage, dosage) ? tail.dosage : dosage,
+    packText: joinFragments(tail.packText, packText),
+  };
+}
+
+/**
+ * Moves the form, the strength and the pack text each to its own field. Catalogues put all three
+ * in the form column, give a volume as the strength, or cut «2,5 мг» into «таблетки 2» and «5 мг».
+ */
+export function splitDescription(row: Description): Description {
+  const formText = normaliseField(row.form);
+  const formEndIndex = FORM_END_PATTERN.exec(formText)?.index ?? formText.length;
+  const { form, dosage, packText } = mergeFormTail(formText.slice(formEndIndex), {
+    form: formText.slice(0, formEndIndex),
+    dosage: normaliseField(row.dosage),
+    packText: normaliseField(row.packText),
+  });
+  if (CONTENTS_PATTERN.test(dosage))
+    return { form, dosage: '', packText: `${dosage}, ${packText}` };
+  return { form, dosage, packText };
+}
