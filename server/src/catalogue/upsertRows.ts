@@ -27,9 +27,11 @@ export async function upsertRows<Table extends PgTable>(
     Object.fromEntries(fieldNames.map((field, index) => [columnNames[index], row[field]])),
   );
   const columns = joinColumns(columnNames);
+  const conflictName = toSnakeCase(conflictField);
+  const updatedNames = columnNames.filter((name) => name !== conflictName);
   await tx.execute(sql`
     insert into ${table} (${columns}) overriding system value
     select ${columns} from jsonb_populate_recordset(null::${table}, ${JSON.stringify(records)})
-    on conflict (${sql.identifier(toSnakeCase(conflictField))})
-    do update set (${columns}) = row(${joinColumns(columnNames, sql`excluded.`)})`);
+    on conflict (${sql.identifier(conflictName)})
+    do update set (${joinColumns(updatedNames)}) = row(${joinColumns(updatedNames, sql`excluded.`)})`);
 }
