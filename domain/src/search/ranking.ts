@@ -1,0 +1,90 @@
+import type { Pack } from '../contract/catalogue';
+import type { TermMatch } from './matchTerm';
+import type { QualifierMatch } from './qualifiers';
+import type { IndexedProduct } from './searchIndex';
+import { foldCase } from './searchText';
+
+const MAX_SUGGESTION_COUNT = 10;
+
+/** Where the terms were found. Lower is better. */
+const TIERS = {
+  typedName: 0,
+  nameStartWholeWords: 1,
+  nameStart: 2,
+  insideName: 3,
+  wholeIngredient: 4,
+  ingredient: 5,
+};
+
+export type StockPredicate = (pack: Pack) => boolean;
+
+export interface Candidate {
+  product: IndexedProduct;
+  termMatches: TermMatch[];
+  qualifierMatch: QualifierMatch;
+  cost: number;
+  tier: number;
+  /** True when the query covers the whole name or all the ingredients. */
+  isComplete: boolean;
+  isInStock: boolean;
+}
+
+function getTier(termMatches: TermMatch[]): number {
+  const isWholeWords = termMatches.every((match) => match.isWholeWord);
+  if (!termMatches.every((match) => match.entry.isName)) {
+    return isWholeWords ? TIERS.wholeIngredient : TIERS.ingredient;
+  }
+  if (!termMatches.some((match) => match.start === 0)) return TIERS.insideName;
+  return isWholeWords ? TIERS.nameStartWholeWords : TIERS.nameStart;
+}
+
+export function createCandidate(
+  product: IndexedProduct,
+  termMatches: TermMatch[],
+  qualifierMatch: QualifierMatch,
+  foldedQuery: string,
+): Candidate {
+  let cost = 0;
+  let matchedLength = 0;
+  for (const match of termMatches) {
+    cost += match.cost;
+    matchedLength += match.end - match.start;
+  }
+  const { entry, isWholeWord } = termMatches[0];
+  const isComplete = isWholeWord && matchedLength >= entry.text.letters.length;
+  const isTypedName = isComplete && entry.isName && foldCase(product.name.source) === foldedQuery;
+  const tier = isTypedName ? TIERS.typedName : getTier(termMatches);
+  return { product, termMatches, qualifierMatch, cost, tier, isComplete, isInStock: true };
+}
+
+function compareCandidates(left: Candidate, right: Candidate): number {
+  return (
+    left.cost - right.cost ||
+    left.tier - right.tier ||
+    left.qualifierMatch.unmatchedCount - right.qualifierMatch.unmatchedCount ||
+    Number(right.isComplete) - Number(left.isComplete) ||
+    Number(right.isInStock) - Number(left.isInStock) ||
+    left.product.sortOrder - right.product.sortOrder
+  );
+}
+
+/** Inserts `candidate` into `ranking`, which keeps the best candidates in order, one per product. */
+export function insertCandidate(
+  ranking: Candidate[],
+  candidate: Candidate,
+  isPackInStock: StockPredicate,
+): void {
+  // Stock is looked up only for a candidate that would enter the ranking if it were stocked.
+  const lastCandidate = ranking.at(MAX_SUGGESTION_COUNT - 1);
+  if (lastCandidate && compareCandidates(candidate, lastCandidate) >= 0) return;
+  candidate.isInStock = candidate.product.packs.some(({ pack }) => isPackInStock(pack));
+
+  const duplicateIndex = ranking.findIndex(({ product }) => product === candidate.product);
+  if (duplicateIndex >= 0) {
+    if (compareCandidates(candidate, ranking[duplicateIndex]) >= 0) return;
+    ranking.splice(duplicateIndex, 1);
+  }
+  const nextIndex = ranking.findIndex((other) => compareCandidates(candidate, other) < 0);
+  ranking.splice(nextIndex >= 0 ? nextIndex : ranking.length, 0, candidate);
+  if (ranking.length > MAX_SUGGESTION_COUNT) ranking.pop();
+}

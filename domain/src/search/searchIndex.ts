@@ -1,0 +1,142 @@
+import type { Pack } from '../contract/catalogue';
+import { hasLatinLetters, replaceLatinBySound, replaceLookAlikes } from './latinSpelling';
+import { createPrefixTree, type PrefixTree } from './prefixTree';
+import { listPackQuantityKeys } from './quantityKeys';
+import { createSearchText, foldCase, splitWords, type SearchText } from './searchText';
+
+export interface IndexedPack {
+  pack: Pack;
+  ingredients: SearchText;
+  formWords: string[];
+  strengthKeys: string[];
+  amountKeys: string[];
+}
+
+export interface IndexedProduct {
+  name: SearchText;
+  /** Packs with the product's commonest ingredients come first. */
+  packs: IndexedPack[];
+  /** The last tie-break: shorter names first, then alphabetical order. */
+  sortOrder: number;
+}
+
+/** One word of a trade name or of a list of ingredients. */
+export interface IndexEntry {
+  /** The letters from this word to the end of `text`, so «ношпа» is a prefix of the key for «но». */
+  key: string;
+  text: SearchText;
+  /** The index of `key` in `text.letters`. */
+  offset: number;
+  wordLength: number;
+  isName: boolean;
+  products: IndexedProduct[];
+}
+
+export interface SearchIndex {
+  /** Parallel to `tree.sortedKeys`. */
+  entries: IndexEntry[];
+  tree: PrefixTree;
+  /** Every prefix of every word of the catalogue's dosage forms. */
+  formPrefixes: Set<string>;
+}
+
+function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
+  const results = new Map<string, Result>();
+  return (text) => {
+    const result = results.get(text) ?? compute(text);
+    results.set(text, result);
+    return result;
+  };
+}
+
+function compareByCodeUnits(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+function sortByIngredientFrequency(packs: IndexedPack[]): IndexedPack[] {
+  const countMedicines = ({ ingredients }: IndexedPack): number =>
+    packs.reduce(
+      (sum, other) => sum + (other.ingredients === ingredients ? other.pack.makers.length : 0),
+      0,
+    );
+  return [...packs].sort((left, right) => countMedicines(right) - countMedicines(left));
+}
+
+function createProducts(packGroups: Pack[][]): IndexedProduct[] {
+  // Packs repeat these texts, and equal ingredients must be one object to share index entries.
+  const getIngredients = memoize(createSearchText);
+  const getFormWords = memoize((form) => splitWords(foldCase(form)));
+  const getQuantityKeys = memoize((text) => listPackQuantityKeys(foldCase(text)));
+  const indexPack = (pack: Pack): IndexedPack => ({
+    pack,
+    ingredients: getIngredients(pack.activeIngredients.join(' + ')),
+    formWords: getFormWords(pack.form),
+    strengthKeys: getQuantityKeys(pack.dosage),
+    amountKeys: getQuantityKeys(pack.packLabel),
+  });
+  return packGroups
+    .map((packs) => ({ name: createSearchText(packs[0].tradeName), packs }))
+    .sort(
+      (left, right) =>
+        left.name.letters.length - right.name.letters.length ||
+        compareByCodeUnits(left.name.letters, right.name.letters),
+    )
+    .map(({ name, packs }, sortOrder) => ({
+      name,
+      packs: sortByIngredientFrequency(packs.map(indexPack)),
+      sortOrder,
+    }));
+}
+
+function groupByIngredients(products: IndexedProduct[]): Map<SearchText, IndexedProduct[]> {
+  const groups = new Map<SearchText, IndexedProduct[]>();
+  for (const product of products) {
+    for (const ingredients of new Set(product.packs.map((pack) => pack.ingredients))) {
+      const group = groups.get(ingredients) ?? [];
+      group.push(product);
+      groups.set(ingredients, group);
+    }
+  }
+  return groups;
+}
+
+/** «L-Тироксин» and «Протафан HM» are also typed in Cyrillic alone. All spellings have one length. */
+function listSpellings(letters: string): string[] {
+  if (!hasLatinLetters(letters)) return [letters];
+  return [...new Set([letters, replaceLatinBySound(letters), replaceLookAlikes(letters)])];
+}
+
+function createEntries(text: SearchText, products: IndexedProduct[]): IndexEntry[] {
+  const isName = text === products[0].name;
+  return text.words.flatMap(({ offset, text: word }) =>
+    listSpellings(text.letters.slice(offset)).map((key) => ({
+      key,
+      text,
+      offset,
+      wordLength: word.length,
+      isName,
+      products,
+    })),
+  );
+}
+
+/** Each of `packGroups` holds all the packs of one product, and at least one. */
+export function createSearchIndex(packGroups: Pack[][]): SearchIndex {
+  const products = createProducts(packGroups);
+  const entries = [
+    ...products.flatMap((product) => createEntries(product.name, [product])),
+    ...Array.from(groupByIngredients(products)).flatMap(([text, group]) =>
+      createEntries(text, group),
+    ),
+  ].sort((left, right) => compareByCodeUnits(left.key, right.key));
+
+  const formPrefixes = new Set<string>();
+  for (const word of new Set(
+    products.flatMap(({ packs }) => packs.flatMap((pack) => pack.formWords)),
+  )) {
+    for (let length = 1; length <= word.length; length += 1)
+      formPrefixes.add(word.slice(0, length));
+  }
+  return { entries, formPrefixes, tree: createPrefixTree(entries.map((entry) => entry.key)) };
+}
