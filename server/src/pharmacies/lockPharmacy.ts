@@ -1,15 +1,29 @@
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { pharmacies } from '../db/schema/pharmacies';
+
+export interface LockedPharmacy {
+  id: number;
+  externalId: string;
+  cityId: number;
+  isClosed: boolean;
+}
+
+/** Takes the lock of `lockPharmacy` on every pharmacy that matches, in ascending id order. */
+export function lockPharmacies(tx: Transaction, condition: SQL): Promise<LockedPharmacy[]> {
+  const { id, externalId, cityId, isClosed } = pharmacies;
+  return tx
+    .select({ id, externalId, cityId, isClosed })
+    .from(pharmacies)
+    .where(condition)
+    .orderBy(id)
+    .for('no key update');
+}
 
 /**
  * Every transaction that writes a pharmacy's offers or orders takes this lock before it locks any of
  * those rows, so uploads and orders cannot deadlock. Lock several pharmacies in ascending id order.
  */
 export async function lockPharmacy(tx: Transaction, pharmacyId: number): Promise<void> {
-  await tx
-    .select({ id: pharmacies.id })
-    .from(pharmacies)
-    .where(eq(pharmacies.id, pharmacyId))
-    .for('no key update');
+  await lockPharmacies(tx, eq(pharmacies.id, pharmacyId));
 }

@@ -1,0 +1,62 @@
+export type DecimalSeparator = ',' | '.';
+
+const SEPARATORS: DecimalSeparator[] = [',', '.'];
+const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
+  ',': /^([+-]?)(\d*|[1-9]\d{0,2}(?:[ '’.]\d{3})+)(?:,(\d+))?$/,
+  '.': /^([+-]?)(\d*|[1-9]\d{0,2}(?:[ '’,]\d{3})+)(?:\.(\d+))?$/,
+};
+
+function parseWithSeparator(text: string, separator: DecimalSeparator): number | null {
+  const normalisedText = text.trim().replace(/\s/g, ' ').replace(/^[−–]/, '-');
+  const match = NUMBER_PATTERNS[separator].exec(normalisedText);
+  if (!match || !/\d/.test(text)) return null;
+  const [, sign, integerPart, fractionPart = '0'] = match;
+  return Number(`${sign}${integerPart.replace(/\D/g, '')}.${fractionPart}`);
+}
+
+/** True for «1,234» and «1.234», whose separator can mark either a fraction or thousands. */
+export function isAmbiguousNumber(text: string): boolean {
+  return /^[+−–-]?[1-9]\d{0,2}[.,]\d{3}$/.test(text);
+}
+
+/**
+ * Accepts either decimal separator and grouped thousands. Returns null for other text, and for an
+ * ambiguous number unless it uses the file's known `decimalSeparator`.
+ */
+export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): number | null {
+  if (!isAmbiguousNumber(text)) {
+    return parseWithSeparator(text, ',') ?? parseWithSeparator(text, '.');
+  }
+  return decimalSeparator && text.includes(decimalSeparator)
+    ? parseWithSeparator(text, decimalSeparator)
+    : null;
+}
+
+/** Returns the decimal separator of a file's numeric `columns`, if they show exactly one. */
+export function findDecimalSeparator(columns: string[][]): DecimalSeparator | undefined {
+  const cells = columns.flat();
+  const provenSeparators = SEPARATORS.filter((separator) =>
+    cells.some(
+      (cell) =>
+        cell.includes(separator) &&
+        !isAmbiguousNumber(cell) &&
+        parseWithSeparator(cell, separator) !== null,
+    ),
+  );
+  if (provenSeparators.length > 0) {
+    return provenSeparators.length === 1 ? provenSeparators[0] : undefined;
+  }
+  // Accounting exports pad every cell of a column to three decimals.
+  const samples = [...columns, cells]
+    .map((column) => column.filter(Boolean))
+    .filter((column) => column.length > 1);
+  return SEPARATORS.find((separator) =>
+    samples.some((column) => column.every((cell) => cell.at(-4) === separator)),
+  );
+}
+
+/** Formats a typed number so that `parseNumber` needs no known separator for it. */
+export function formatUnambiguousNumber(value: number): string {
+  const text = String(value);
+  return isAmbiguousNumber(text) ? `${text}0` : text;
+}

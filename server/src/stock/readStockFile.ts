@@ -1,0 +1,85 @@
+import { convertToKopecks } from '@medunitsa/domain/money/kopecks';
+import { parseBarcode } from '../files/parseBarcode';
+import {
+  findDecimalSeparator,
+  isAmbiguousNumber,
+  parseNumber,
+  type DecimalSeparator,
+} from '../files/parseNumber';
+import { readTable, type Table, type TableFile, type TableRow } from '../files/readTable';
+import { createFileError, quoteCell } from '../files/tableFile';
+import { STOCK_COLUMNS } from './stockColumns';
+import type { InvalidCell, StockRow } from './stockRow';
+
+export interface StockFileRow extends StockRow {
+  /** Empty when the row names no pharmacy. */
+  pharmacyId: string;
+}
+
+type StockField = keyof typeof STOCK_COLUMNS;
+
+const QUANTITY_UNIT_PATTERN = / ?(шт|уп|упак)\.?$/i;
+const CURRENCY_PATTERN = /^(₽|rub) ?| ?(₽|руб(л[а-я]+)?|р|rub|rur)\.?$/gi;
+// Accounting systems print their zero date for goods without an expiry date.
+const NO_EXPIRY_PATTERN =
+  /^([-–—. ]*|нет|бессрочно|null|(01\.01\.0001|0001-01-01|30\.12\.1899|1899-12-30).*)$/i;
+
+function parseNumberCell(
+  text: string,
+  label: string,
+  separator?: DecimalSeparator,
+): number | InvalidCell {
+  const value = parseNumber(text, separator);
+  if (value !== null) return value;
+  if (text === '') return { reason: `Не заполнено поле «${label}»` };
+  const cause = isAmbiguousNumber(text)
+    ? 'может быть и дробью, и тысячами. Запишите число без разделителя тысяч, до двух знаков после запятой'
+    : 'не является числом';
+  return { reason: `${label} ${quoteCell(text)} ${cause}` };
+}
+
+/** «Цена» above «закупочная» and «розничная» would otherwise be read as the retail price. */
+function assertSingleHeaderRow({ lineNumber, cells }: TableRow<StockField>): void {
+  if (cells.barcode === '' && /\p{L}{3}/u.test(cells.price.replace(CURRENCY_PATTERN, ''))) {
+    throw createFileError(
+      'column-ambiguous',
+      `Заголовок столбца с ценой продолжается в строке ${lineNumber}: ${quoteCell(cells.price)}. Оставьте одну строку заголовков и один столбец с розничной ценой`,
+    );
+  }
+}
+
+/** The cells may have shifted, but the barcode is still needed to withhold the other batches. */
+function convertMisalignedRow(row: Table<StockField>['skippedRows'][number]): StockFileRow {
+  const { lineNumber, reason, cells, values } = row;
+  const [longestBarcode = ''] = values
+    .flatMap((value) => parseBarcode(value) ?? [])
+    .sort((left, right) => right.length - left.length);
+  return {
+    lineNumber,
+    pharmacyId: cells.pharmacyId,
+    barcode: longestBarcode,
+    quantity: { reason },
+    price: { reason },
+  };
+}
+
+export async function readStockFile(file: TableFile): Promise<StockFileRow[]> {
+  const { rows, skippedRows } = await readTable(file, STOCK_COLUMNS);
+  if (rows.length > 0) assertSingleHeaderRow(rows[0]);
+  const quantities = rows.map(({ cells }) => cells.quantity.replace(QUANTITY_UNIT_PATTERN, ''));
+  const prices = rows.map(({ cells }) => cells.price.replace(CURRENCY_PATTERN, ''));
+  const separator = findDecimalSeparator([quantities, prices]);
+  const stockRows = rows.map(({ lineNumber, cells }, index): StockFileRow => {
+    const roubles = parseNumberCell(prices[index], STOCK_COLUMNS.price.label, separator);
+    return {
+      lineNumber,
+      pharmacyId: cells.pharmacyId,
+      barcode: cells.barcode,
+      quantity: parseNumberCell(quantities[index], STOCK_COLUMNS.quantity.label, separator),
+      price: typeof roubles === 'number' ? convertToKopecks(roubles) : roubles,
+      expiryDate: NO_EXPIRY_PATTERN.test(cells.expiryDate) ? undefined : cells.expiryDate,
+      name: cells.name,
+    };
+  });
+  return stockRows.concat(skippedRows.map(convertMisalignedRow));
+}
