@@ -1,4 +1,5 @@
 import type { CostMatrix, PharmacySelection } from './costMatrix';
+import { extendSolution, rankSinglePharmacies } from './heuristicSolver';
 
 /** The best way found to buy one subset of the items. */
 interface Purchase {
@@ -8,59 +9,81 @@ interface Purchase {
   pharmacyIndexes: number[];
 }
 
-/** Indexed by subset: a bitmask with one bit for each item. */
+/** Indexed by subset: a bitmask with one bit for each item. The empty subset is never read. */
 type PurchaseTable = Purchase[];
 
-const EMPTY_PURCHASE: Purchase = { cost: 0, distanceKm: 0, pharmacyIndexes: [] };
-const IMPOSSIBLE_PURCHASE: Purchase = { cost: Infinity, distanceKm: 0, pharmacyIndexes: [] };
+interface NormalisedMatrix {
+  pharmacies: NormalisedCosts[];
+  /** The sum of the items' lowest costs. */
+  subtractedCost: number;
+}
+
+interface NormalisedCosts {
+  itemCosts: number[];
+  /** The items for which some other pharmacy costs more. No other item can help to win a subset. */
+  competitiveItems: number;
+}
 
 /**
  * Subtracts each item's lowest cost, and puts the items whose costs vary most first. Neither
  * changes the best selection; both tighten the bound in `findSinglePharmacyPurchases`.
  */
-function normaliseCosts({ costs, itemCount }: CostMatrix): number[][] {
+function normaliseCosts({ costs, itemCount }: CostMatrix): NormalisedMatrix {
   const columns = Array.from({ length: itemCount }, (_, itemIndex) => {
-    const itemCosts = costs.map((pharmacyCosts) => pharmacyCosts[itemIndex]);
-    const lowestCost = Math.min(...itemCosts);
-    const spread = itemCosts.reduce((total, cost) => total + cost - lowestCost, 0);
-    return { itemIndex, lowestCost, spread };
+    const column = costs.map((pharmacyCosts) => pharmacyCosts[itemIndex]);
+    const lowestCost = Math.min(...column);
+    const spread = column.reduce((total, cost) => total + cost - lowestCost, 0);
+    return { itemIndex, lowestCost, highestCost: Math.max(...column), spread };
   }).sort((first, second) => second.spread - first.spread);
 
-  return costs.map((pharmacyCosts) =>
-    columns.map(({ itemIndex, lowestCost }) => pharmacyCosts[itemIndex] - lowestCost),
-  );
+  const pharmacies = costs.map((pharmacyCosts) => {
+    const normalised: NormalisedCosts = { itemCosts: [], competitiveItems: 0 };
+    columns.forEach(({ itemIndex, lowestCost, highestCost }, bitIndex) => {
+      normalised.itemCosts.push(pharmacyCosts[itemIndex] - lowestCost);
+      if (pharmacyCosts[itemIndex] < highestCost) normalised.competitiveItems |= 1 << bitIndex;
+    });
+    return normalised;
+  });
+  const subtractedCost = columns.reduce((total, column) => total + column.lowestCost, 0);
+  return { pharmacies, subtractedCost };
 }
 
-/** The cheapest pharmacy for every subset. Nearer pharmacies come first, so they win ties. */
-function findSinglePharmacyPurchases(matrix: CostMatrix): PurchaseTable {
-  const { itemCount, distancesKm } = matrix;
+/**
+ * The cheapest pharmacy for every subset; nearer pharmacies come first, so they win ties. A subset
+ * that fits in no plan within `maxPlanCost` keeps its initial entry, which loses every split.
+ */
+function findSinglePharmacyPurchases(matrix: CostMatrix, maxPlanCost: number): PurchaseTable {
+  const { itemCount, rows } = matrix;
   const subsetCount = 1 << itemCount;
-  const purchases: PurchaseTable = new Array<Purchase>(subsetCount).fill(IMPOSSIBLE_PURCHASE);
-  purchases[0] = EMPTY_PURCHASE;
+  const { pharmacies, subtractedCost } = normaliseCosts(matrix);
+  const lowestCosts = new Array<number>(subsetCount).fill(maxPlanCost - subtractedCost + 1);
+  const cheapestPharmacyIndexes = new Array<number>(subsetCount).fill(0);
 
-  normaliseCosts(matrix).forEach((pharmacyCosts, pharmacyIndex) => {
-    const distanceKm = distancesKm[pharmacyIndex];
-    const pharmacyIndexes = [pharmacyIndex];
-
+  pharmacies.forEach(({ itemCosts, competitiveItems }, pharmacyIndex) => {
     function extendSubset(subset: number, subsetCost: number, firstItemIndex: number): void {
       for (let itemIndex = firstItemIndex; itemIndex < itemCount; itemIndex++) {
-        const itemBit = 1 << itemIndex;
-        const cost = subsetCost + pharmacyCosts[itemIndex];
-        // If another pharmacy sells this subset and all later items for `cost` or less, this
-        // pharmacy can win neither the subset nor any extension of it.
-        const largestExtension = subset | (subsetCount - itemBit);
-        if (cost >= purchases[largestExtension].cost) continue;
+        const extendedSubset = subset | (1 << itemIndex);
+        const cost = subsetCost + itemCosts[itemIndex];
+        // If another pharmacy sells this subset and the later competitive items for `cost` or
+        // less, this pharmacy can win neither the subset nor any extension of it.
+        const laterItems = (competitiveItems >> itemIndex) << itemIndex;
+        if (cost >= lowestCosts[extendedSubset | laterItems]) continue;
 
-        const extendedSubset = subset | itemBit;
-        if (cost < purchases[extendedSubset].cost) {
-          purchases[extendedSubset] = { cost, distanceKm, pharmacyIndexes };
+        if (cost < lowestCosts[extendedSubset]) {
+          lowestCosts[extendedSubset] = cost;
+          cheapestPharmacyIndexes[extendedSubset] = pharmacyIndex;
         }
-        extendSubset(extendedSubset, cost, itemIndex + 1);
+        if (itemIndex + 1 < itemCount) extendSubset(extendedSubset, cost, itemIndex + 1);
       }
     }
     extendSubset(0, 0, 0);
   });
-  return purchases;
+
+  return cheapestPharmacyIndexes.map((pharmacyIndex, subset) => ({
+    cost: lowestCosts[subset],
+    distanceKm: rows[pharmacyIndex].distanceKm,
+    pharmacyIndexes: [pharmacyIndex],
+  }));
 }
 
 /**
@@ -98,14 +121,19 @@ function findBestSplit(
 export function findExactSelections(matrix: CostMatrix): PharmacySelection[] {
   const subsetCount = 1 << matrix.itemCount;
   const allItems = subsetCount - 1;
-  const singlePurchases = findSinglePharmacyPurchases(matrix);
+  const bestSingle = rankSinglePharmacies(matrix)[0];
+  // The best pair and the best triple cost no more than any one pair does.
+  const maxPlanCost = extendSolution(matrix, bestSingle).cost;
+  const singlePurchases = findSinglePharmacyPurchases(matrix, maxPlanCost);
   // A remainder of `allItems` never holds the highest item, so the lower half is enough.
   const pairPurchases = Array.from({ length: subsetCount / 2 }, (_, subset) =>
     findBestSplit(subset, singlePurchases, singlePurchases),
   );
+  const bestPair = findBestSplit(allItems, singlePurchases, singlePurchases);
+  const bestTriple = findBestSplit(allItems, singlePurchases, pairPurchases);
   return [
-    singlePurchases[allItems],
-    findBestSplit(allItems, singlePurchases, singlePurchases),
-    findBestSplit(allItems, singlePurchases, pairPurchases),
-  ].map((purchase) => [...new Set(purchase.pharmacyIndexes)]);
+    bestSingle.selection,
+    [...new Set(bestPair.pharmacyIndexes)],
+    [...new Set(bestTriple.pharmacyIndexes)],
+  ];
 }

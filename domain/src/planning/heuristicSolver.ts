@@ -1,6 +1,8 @@
 import type { CostMatrix, PharmacySelection } from './costMatrix';
 
-const START_COUNT = 3;
+// Each start scans the matrix several times, so a smaller matrix gets more starts.
+const MAX_CELL_COUNT_ACROSS_STARTS = 180_000;
+const MAX_START_COUNT = 30;
 
 interface Solution {
   selection: PharmacySelection;
@@ -51,13 +53,21 @@ function sumCosts(itemCosts: readonly number[]): number {
 function selectCheapestDistinct(solutions: readonly Solution[]): Solution[] {
   return [...solutions]
     .sort((first, second) => first.cost - second.cost || first.selection[0] - second.selection[0])
-    .filter((solution, index, sorted) => index === 0 || solution.cost !== sorted[index - 1].cost)
-    .slice(0, START_COUNT);
+    .filter((solution, index, sorted) => index === 0 || solution.cost !== sorted[index - 1].cost);
 }
 
-function extendSolutions(matrix: CostMatrix, solutions: readonly Solution[]): Solution[] {
+/** A locally optimal solution with at most one more pharmacy. */
+export function extendSolution(matrix: CostMatrix, { selection }: Solution): Solution {
+  return improveBySwaps(matrix, addBestPharmacy(matrix, selection));
+}
+
+/** Solutions of one pharmacy, cheapest first. The first is the exact optimum. */
+export function rankSinglePharmacies(matrix: CostMatrix): Solution[] {
   return selectCheapestDistinct(
-    solutions.map(({ selection }) => improveBySwaps(matrix, addBestPharmacy(matrix, selection))),
+    matrix.costs.map((pharmacyCosts, pharmacyIndex) => ({
+      selection: [pharmacyIndex],
+      cost: sumCosts(pharmacyCosts),
+    })),
   );
 }
 
@@ -66,13 +76,10 @@ function extendSolutions(matrix: CostMatrix, solutions: readonly Solution[]): So
  * local search from several starts. No selection costs more than the one before it.
  */
 export function findHeuristicSelections(matrix: CostMatrix): PharmacySelection[] {
-  const singles = selectCheapestDistinct(
-    matrix.costs.map((pharmacyCosts, pharmacyIndex) => ({
-      selection: [pharmacyIndex],
-      cost: sumCosts(pharmacyCosts),
-    })),
-  );
-  const pairs = extendSolutions(matrix, singles);
-  const triples = extendSolutions(matrix, pairs);
+  const cellCount = matrix.costs.length * matrix.itemCount;
+  const startCount = Math.min(Math.ceil(MAX_CELL_COUNT_ACROSS_STARTS / cellCount), MAX_START_COUNT);
+  const singles = rankSinglePharmacies(matrix).slice(0, startCount);
+  const pairs = selectCheapestDistinct(singles.map((single) => extendSolution(matrix, single)));
+  const triples = selectCheapestDistinct(pairs.map((pair) => extendSolution(matrix, pair)));
   return [singles[0].selection, pairs[0].selection, triples[0].selection];
 }

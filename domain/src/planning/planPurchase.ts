@@ -45,7 +45,6 @@ export interface PlanningResult {
   isExact: boolean;
 }
 
-/** The pharmacies that a plan may use, nearest first. */
 function selectEligibleRows(
   items: readonly ListItemOffers[],
   context: CityContext,
@@ -55,7 +54,7 @@ function selectEligibleRows(
   const rows = buildListRows(items, context).filter(
     (row) => row.pharmacy.acceptsOrders && row.coveredCount > 0 && row.distanceKm <= maxDistanceKm,
   );
-  return applyOfferFilters(rows, filters, now).sort(compareByDistance);
+  return applyOfferFilters(rows, filters, now);
 }
 
 /** Assigns each item to the cheapest of `rows`; to the nearest one on a tie. */
@@ -128,7 +127,7 @@ export function planPurchase(
   const isExact = matrix.itemCount <= MAX_EXACT_ITEM_COUNT;
   const selections = isExact ? findExactSelections(matrix) : findHeuristicSelections(matrix);
   const plans = selections.map((selection) => {
-    const selectedRows = selection.map((pharmacyIndex) => rows[pharmacyIndex]);
+    const selectedRows = selection.map((pharmacyIndex) => matrix.rows[pharmacyIndex]);
     return buildPlan(items, buildStops(orderableItems, selectedRows));
   });
   return { plans: selectImprovingPlans(plans), isExact };
