@@ -1,3 +1,4 @@
+import { groupItems } from '../catalogue/collections';
 import type { PricedPack } from '../contract/catalogue';
 import { compareStrings } from './pharmacyCandidates';
 import { calculateUnitPrice } from './unitPrice';
@@ -44,11 +45,7 @@ function groupPacks<Pack extends PricedPack>(
   packs: readonly Pack[],
   getKey: (pack: Pack) => string,
 ): Pack[][] {
-  const groups = new Map<string, Pack[]>();
-  for (const pack of [...packs].sort(compareByPackPrice)) {
-    const key = getKey(pack);
-    groups.set(key, [...(groups.get(key) ?? []), pack]);
-  }
+  const groups = groupItems([...packs].sort(compareByPackPrice), getKey);
   return [...groups.values()];
 }
 
