@@ -1,16 +1,16 @@
+import { CHALLENGE_RETENTION_MS } from '@medunitsa/domain/accounts/challengeRules';
 import { CODE_LIFETIME_MINUTES } from '@medunitsa/domain/accounts/signInLimits';
 import { subMilliseconds, subMinutes } from 'date-fns';
 import { and, isNotNull, lte } from 'drizzle-orm';
 import type { QueryRunner } from '../db/database';
 import { signInChallenges } from '../db/schema/accounts';
-import { WRONG_ATTEMPT_LIMIT } from './phoneLimits';
 
 /** Deletes the challenges that no limit counts any more, and erases the phone from expired ones. */
 export async function pruneChallenges(db: QueryRunner, now: Date): Promise<void> {
   const { createdAt, phone } = signInChallenges;
   await db
     .delete(signInChallenges)
-    .where(lte(createdAt, subMilliseconds(now, WRONG_ATTEMPT_LIMIT.windowMs)));
+    .where(lte(createdAt, subMilliseconds(now, CHALLENGE_RETENTION_MS)));
   await db
     .update(signInChallenges)
     .set({ phone: null })

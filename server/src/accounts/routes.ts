@@ -17,6 +17,7 @@ import type { RouteDependencies } from '../http/routeDependencies';
 import type { Router } from '../http/router';
 import { getAccount, updateAccount } from './accountQueries';
 import { getClientAddress } from './clientAddress';
+import { deleteAccount } from './deleteAccount';
 import { requireAccount, requireSessionToken } from './requireAccount';
 import { sendSignInCode } from './sendSignInCode';
 import { deleteSession } from './sessions';
@@ -64,6 +65,14 @@ const updateAccountRoute = createRoute({
   responses: describeJsonResponses(accountSchema, 'The updated account'),
 });
 
+const deleteAccountRoute = createRoute({
+  method: 'delete',
+  path: '/v1/account',
+  summary: "Delete the account, its favourites and lists, and its orders' contact details",
+  security: ACCOUNT_SECURITY,
+  responses: { 204: { description: 'The account is deleted' }, default: PROBLEM_RESPONSE },
+});
+
 export function registerAccountRoutes(router: Router, dependencies: RouteDependencies): void {
   const { db, settings } = dependencies;
   const middleware = requireAccount(dependencies);
@@ -94,4 +103,9 @@ export function registerAccountRoutes(router: Router, dependencies: RouteDepende
   router.openapi({ ...updateAccountRoute, middleware }, async (c) =>
     c.json(await updateAccount(db, c.var.accountId, c.req.valid('json')), 200),
   );
+
+  router.openapi({ ...deleteAccountRoute, middleware }, async (c) => {
+    await deleteAccount(dependencies, c.var.accountId);
+    return c.body(null, 204);
+  });
 }

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { assertCodeCanBeSent } from '@medunitsa/domain/accounts/challengeRules';
 import { CODE_RESEND_INTERVAL_SECONDS } from '@medunitsa/domain/accounts/signInLimits';
 import { SIGN_IN_CODE_LENGTH, type SignInChallenge } from '@medunitsa/domain/contract/accounts';
 import { ProblemError } from '@medunitsa/domain/contract/problem';
@@ -6,13 +7,7 @@ import { eq } from 'drizzle-orm';
 import { signInChallenges } from '../db/schema/accounts';
 import type { ServerDependencies } from '../dependencies';
 import { describeError } from '../logging';
-import {
-  enforcePhoneLimit,
-  HOURLY_CODE_LIMIT,
-  lockPhoneChallenges,
-  RESEND_LIMIT,
-  WRONG_ATTEMPT_LIMIT,
-} from './phoneLimits';
+import { lockPhoneChallenges } from './lockPhoneChallenges';
 import { hashCode, hashPhone } from './signInHashes';
 import type { SignInRateLimiter } from './signInRateLimiter';
 
@@ -35,10 +30,7 @@ async function createChallenge(
   await db.transaction(async (tx) => {
     const challenges = await lockPhoneChallenges(tx, phoneHash);
     const now = clock.now();
-    // The longest window comes first, so that the refusal names the whole delay.
-    enforcePhoneLimit(WRONG_ATTEMPT_LIMIT, challenges, now);
-    enforcePhoneLimit(HOURLY_CODE_LIMIT, challenges, now);
-    enforcePhoneLimit(RESEND_LIMIT, challenges, now);
+    assertCodeCanBeSent(challenges, now);
     await tx.insert(signInChallenges).values({ id, phone, phoneHash, codeHash, createdAt: now });
   });
   return id;

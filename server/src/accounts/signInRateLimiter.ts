@@ -35,15 +35,19 @@ async function consumePoint(
   limiter: RateLimiterPostgres,
   key: string,
   code: RateLimitCode,
-): Promise<void> {
+): Promise<RateLimiterRes> {
   try {
-    await limiter.consume(key);
+    return await limiter.consume(key);
   } catch (error) {
     throw error instanceof RateLimiterRes ? createRateLimitError(code, error.msBeforeNext) : error;
   }
 }
 
-export function createSignInRateLimiter({ db, settings }: ServerDependencies): SignInRateLimiter {
+export function createSignInRateLimiter({
+  db,
+  logger,
+  settings,
+}: ServerDependencies): SignInRateLimiter {
   const addressLimiter = createPostgresLimiter(db, {
     keyPrefix: 'address',
     points: MAX_CODE_REQUESTS_PER_ADDRESS_PER_HOUR,
@@ -60,7 +64,8 @@ export function createSignInRateLimiter({ db, settings }: ServerDependencies): S
       await consumePoint(addressLimiter, key, 'too-many-requests');
     },
     async consumeSmsBudget() {
-      await consumePoint(smsLimiter, SMS_BUDGET_KEY, 'sms-limit-reached');
+      const result = await consumePoint(smsLimiter, SMS_BUDGET_KEY, 'sms-limit-reached');
+      if (result.remainingPoints === 0) logger.warn('SMS_DAILY_LIMIT reached');
     },
     async refundSmsBudget() {
       await smsLimiter.reward(SMS_BUDGET_KEY);

@@ -1,25 +1,17 @@
 import { timingSafeEqual } from 'node:crypto';
+import { assertCodeCanBeCompared } from '@medunitsa/domain/accounts/challengeRules';
 import {
   createExpiredCodeError,
   createWrongCodeError,
 } from '@medunitsa/domain/accounts/signInErrors';
-import {
-  CODE_LIFETIME_MINUTES,
-  MAX_ATTEMPTS_PER_CODE,
-} from '@medunitsa/domain/accounts/signInLimits';
+import { MAX_ATTEMPTS_PER_CODE } from '@medunitsa/domain/accounts/signInLimits';
 import type { Session, TokenRequest } from '@medunitsa/domain/contract/accounts';
 import { ProblemError } from '@medunitsa/domain/contract/problem';
-import { addMinutes } from 'date-fns';
 import { eq } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { accounts, signInChallenges } from '../db/schema/accounts';
 import type { ServerDependencies } from '../dependencies';
-import {
-  enforcePhoneLimit,
-  lockPhoneChallenges,
-  WRONG_ATTEMPT_LIMIT,
-  type ChallengeRow,
-} from './phoneLimits';
+import { lockPhoneChallenges, type ChallengeRow } from './lockPhoneChallenges';
 import { createSession } from './sessions';
 import { hashCode } from './signInHashes';
 
@@ -35,15 +27,9 @@ async function lockActiveChallenge(
   if (!unlockedRow) throw createExpiredCodeError();
 
   const challenges = await lockPhoneChallenges(tx, unlockedRow.phoneHash);
-  enforcePhoneLimit(WRONG_ATTEMPT_LIMIT, challenges, now);
   const challenge = challenges.find(({ id }) => id === challengeId);
-  if (
-    !challenge?.phone ||
-    challenge.wrongAttemptCount >= MAX_ATTEMPTS_PER_CODE ||
-    now >= addMinutes(challenge.createdAt, CODE_LIFETIME_MINUTES)
-  ) {
-    throw createExpiredCodeError();
-  }
+  if (!challenge?.phone) throw createExpiredCodeError();
+  assertCodeCanBeCompared(challenge, challenges, now);
   return { ...challenge, phone: challenge.phone };
 }
 
