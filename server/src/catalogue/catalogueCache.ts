@@ -8,8 +8,10 @@ const VERSION_CHECK_INTERVAL_MS = 250;
 export interface CatalogueCache {
   /** Returns a snapshot whose version was checked within `VERSION_CHECK_INTERVAL_MS`. */
   getCatalogue(): Promise<Catalogue>;
-  /** Checks the version immediately. */
+  /** Returns a snapshot that includes every import committed before the call. */
   refreshCatalogue(): Promise<Catalogue>;
+  /** Like `getCatalogue`, but refreshes once if the snapshot lacks any of `medicineIds`. */
+  getCatalogueForMedicines(medicineIds: string[]): Promise<Catalogue>;
 }
 
 export function createCatalogueCache(db: Database): CatalogueCache {
@@ -25,7 +27,7 @@ export function createCatalogueCache(db: Database): CatalogueCache {
     return catalogue;
   }
 
-  function refreshCatalogue(): Promise<Catalogue> {
+  function joinOrStartRefresh(): Promise<Catalogue> {
     pendingRefresh ??= reloadIfChanged().finally(() => {
       pendingRefresh = undefined;
     });
@@ -36,8 +38,20 @@ export function createCatalogueCache(db: Database): CatalogueCache {
     if (cached && performance.now() - cached.checkedAtMs < VERSION_CHECK_INTERVAL_MS) {
       return cached.catalogue;
     }
-    return refreshCatalogue();
+    return joinOrStartRefresh();
   }
 
-  return { getCatalogue, refreshCatalogue };
+  async function refreshCatalogue(): Promise<Catalogue> {
+    // A refresh in progress may have read the version before the latest import committed.
+    await pendingRefresh;
+    return joinOrStartRefresh();
+  }
+
+  async function getCatalogueForMedicines(medicineIds: string[]): Promise<Catalogue> {
+    const catalogue = await getCatalogue();
+    const hasEveryId = medicineIds.every((id) => catalogue.entriesByMedicineId.has(id));
+    return hasEveryId ? catalogue : refreshCatalogue();
+  }
+
+  return { getCatalogue, refreshCatalogue, getCatalogueForMedicines };
 }

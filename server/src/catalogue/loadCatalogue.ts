@@ -1,3 +1,4 @@
+import { createPackIndex, type PackIndex } from '@medunitsa/domain/catalogue/packIndex';
 import type { Pack } from '@medunitsa/domain/contract/catalogue';
 import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
@@ -13,6 +14,7 @@ export interface CatalogueEntry {
 export interface Catalogue {
   entries: CatalogueEntry[];
   entriesByMedicineId: Map<string, CatalogueEntry>;
+  packIndex: PackIndex;
 }
 
 export async function loadCatalogue(db: Database): Promise<Catalogue> {
@@ -27,7 +29,8 @@ export async function loadCatalogue(db: Database): Promise<Catalogue> {
     .from(packs)
     .innerJoin(products, eq(products.id, packs.productId))
     .innerJoin(medicines, eq(medicines.packId, packs.id))
-    .groupBy(packs.id, products.id);
+    .groupBy(packs.id, products.id)
+    .orderBy(packs.id);
   const entries = rows.map(({ packRow: { id, key, productId, ...fields }, tradeName, makers }) => ({
     packId: id,
     productId,
@@ -38,5 +41,12 @@ export async function loadCatalogue(db: Database): Promise<Catalogue> {
       entry.pack.makers.map((maker) => [maker.medicineId, entry] as const),
     ),
   );
-  return { entries, entriesByMedicineId };
+  const packIndex = createPackIndex(entries.map((entry) => entry.pack));
+  return { entries, entriesByMedicineId, packIndex };
+}
+
+export function getPackId(catalogue: Catalogue, { medicineId }: Pack): number {
+  const entry = catalogue.entriesByMedicineId.get(medicineId);
+  if (!entry) throw new Error('The pack does not belong to this catalogue snapshot');
+  return entry.packId;
 }

@@ -15,3 +15,13 @@ export function getStockCutoff(now: Date): string {
 export function hasVisibleStock(stockCutoff: string | Placeholder): SQL {
   return sql`(not ${pharmacies.isClosed} and ${pharmacies.stockUpdatedAt} >= ${stockCutoff})`;
 }
+
+/** Joins `offers` to `pharmacies`, keeping what shoppers in the city can see. */
+export function isVisibleOffer(
+  cityId: number | Placeholder,
+  stockCutoff: string | Placeholder,
+): SQL {
+  return sql`${pharmacies.id} = ${offers.pharmacyId}
+    and ${offers.cityId} = ${cityId} and ${pharmacies.cityId} = ${cityId}
+    and ${hasAvailableQuantity} and ${hasVisibleStock(stockCutoff)}`;
+}

@@ -1,0 +1,10 @@
+import { sql, type Placeholder, type SQL } from 'drizzle-orm';
+import { offers } from '../db/schema/offers';
+import { cities } from '../db/schema/regions';
+
+export const priceInRoubles: SQL = sql`${offers.priceKopecks}::float8 / 100`;
+export const availableQuantity: SQL = sql`${offers.onHand} - ${offers.held}`;
+
+export function selectDirectoryVersion(cityId: Placeholder): SQL<number> {
+  return sql`(select ${cities.directoryVersion} from ${cities} where ${cities.id} = ${cityId})`;
+}
