@@ -1,0 +1,3 @@
+export function CallSheetHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CartCapsule(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShoppingCartScreen(): null {
+  return null;
+}

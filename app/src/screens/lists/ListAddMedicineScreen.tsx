@@ -1,0 +1,3 @@
+export function ListAddMedicineScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ListDetailScreen(): null {
+  return null;
+}

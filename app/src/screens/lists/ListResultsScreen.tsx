@@ -1,0 +1,3 @@
+export function ListResultsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AnaloguesScreen(): null {
+  return null;
+}

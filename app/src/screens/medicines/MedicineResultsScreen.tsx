@@ -1,0 +1,3 @@
+export function MedicineResultsScreen(): null {
+  return null;
+}

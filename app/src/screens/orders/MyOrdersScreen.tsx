@@ -1,0 +1,3 @@
+export function MyOrdersScreen(): null {
+  return null;
+}

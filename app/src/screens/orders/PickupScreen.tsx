@@ -1,0 +1,3 @@
+export function PickupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PharmacyScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LegalTextScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MedicineSearchScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  setRegionId(regionId: string | null): void;
+  reportError(error: Error): void;
+}
