@@ -6,11 +6,15 @@ export const SLIP_COST = 3;
 export const WRONG_LETTER_COST = 4;
 /** Added when a misspelt word matches only the beginning of a word. */
 export const UNFINISHED_WORD_COST = 2;
+/** Added when a misspelt word matches a word other than the first. */
+export const INNER_WORD_COST = 2;
 
 /** The highest total cost for a word, indexed by its length. Short words resemble too many names. */
 const COST_LIMITS_BY_LENGTH = [0, 0, 0, 1, 3, 4, 5, 5, 6, 7, 8];
+const LETTERS_PER_EDIT = 3;
+const MAX_EDIT_COUNT = 4;
 
-const SIMILAR_SOUNDS = 'ао ая еиэ ея ий иы ую бп вф гк гх дт жш зс сц шщ чщ ьъ'.split(' ');
+const SIMILAR_SOUNDS = 'ао ая еиэ ея ий иы ую бп вф гк гх дт жш зс сц сш шщ чщ ьъ'.split(' ');
 const SILENT_LETTER_CODES = Array.from('ьъй', (letter) => letter.charCodeAt(0));
 
 /** Indexed by letter code; bit N is set when the letter is in `SIMILAR_SOUNDS[N]`. */
@@ -23,8 +27,11 @@ export function getCostLimit(wordLength: number): number {
   return COST_LIMITS_BY_LENGTH[Math.min(wordLength, COST_LIMITS_BY_LENGTH.length - 1)];
 }
 
+export function getEditCountLimit(wordLength: number): number {
+  return Math.min(MAX_EDIT_COUNT, Math.ceil(wordLength / LETTERS_PER_EDIT));
+}
+
 export function getSubstitutionCost(typedCode: number, expectedCode: number): number {
-  if (typedCode === expectedCode) return 0;
   const isSimilar = (SOUND_GROUP_MASKS[typedCode] & SOUND_GROUP_MASKS[expectedCode]) !== 0;
   return isSimilar ? SOUND_COST : WRONG_LETTER_COST;
 }

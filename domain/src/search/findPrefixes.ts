@@ -1,5 +1,12 @@
-import { getInsertionCost, getOmissionCost, getSubstitutionCost, SLIP_COST } from './editCosts';
-import { getChildren, type PrefixNode, type PrefixTree } from './prefixTree';
+import {
+  getEditCountLimit,
+  getInsertionCost,
+  getOmissionCost,
+  getSubstitutionCost,
+  SLIP_COST,
+  WRONG_LETTER_COST,
+} from './editCosts';
+import { findChild, getChildren, type PrefixNode, type PrefixTree } from './prefixTree';
 import { removeCaseEnding } from './wordEndings';
 
 export interface PrefixMatch {
@@ -9,46 +16,55 @@ export interface PrefixMatch {
   isStem: boolean;
 }
 
-function findChild(tree: PrefixTree, node: PrefixNode, letterCode: number): PrefixNode | undefined {
-  return getChildren(tree, node).find((child) => child.letterCode === letterCode);
-}
-
 /** Finds the prefixes within a weighted Damerau-Levenshtein distance `maxCost` of `word`. */
 export function findPrefixes(tree: PrefixTree, word: string, maxCost: number): PrefixMatch[] {
   const stemLength = removeCaseEnding(word).length;
+  const maxEditCount = getEditCountLimit(word.length);
   const matches: PrefixMatch[] = [];
 
-  function visitNode(node: PrefixNode, index: number, editCost: number): void {
-    if (index === word.length) {
-      matches.push({ node, editCost, isStem: false });
-    } else if (index === stemLength) {
-      matches.push({ node, editCost, isStem: true });
+  /** Follows `word` unchanged from `startIndex`, and branches into edits at each letter. */
+  function followWord(
+    startNode: PrefixNode | undefined,
+    startIndex: number,
+    editCost: number,
+    editCount: number,
+  ): void {
+    const canEdit = editCost < maxCost && editCount < maxEditCount;
+    for (let node = startNode, index = startIndex; node; index += 1) {
+      const isWordEnd = index === word.length;
+      if (isWordEnd || index === stemLength) matches.push({ node, editCost, isStem: !isWordEnd });
+      if (canEdit) tryEdits(node, index, editCost, editCount + 1);
+      node = isWordEnd ? undefined : findChild(tree, node, word.charCodeAt(index));
     }
+  }
+
+  function tryEdits(node: PrefixNode, index: number, editCost: number, editCount: number): void {
+    // Two slips within the first letters would reach most of the tree.
+    const costLimit = Math.min(maxCost, WRONG_LETTER_COST + index);
     const children = getChildren(tree, node);
-    if (editCost < maxCost) {
-      for (const child of children) {
-        const cost = editCost + getOmissionCost(child.letterCode, node.letterCode);
-        if (cost <= maxCost) visitNode(child, index, cost);
-      }
+    for (const child of children) {
+      const cost = editCost + getOmissionCost(child.letterCode, node.letterCode);
+      if (cost <= costLimit) followWord(child, index, cost, editCount);
     }
     if (index === word.length) return;
 
     const typedCode = word.charCodeAt(index);
     for (const child of children) {
+      if (child.letterCode === typedCode) continue;
       const cost = editCost + getSubstitutionCost(typedCode, child.letterCode);
-      if (cost <= maxCost) visitNode(child, index + 1, cost);
+      if (cost <= costLimit) followWord(child, index + 1, cost, editCount);
     }
 
     const costWithInsertion = editCost + getInsertionCost(typedCode, node.letterCode);
-    if (costWithInsertion <= maxCost) visitNode(node, index + 1, costWithInsertion);
+    if (costWithInsertion <= costLimit) followWord(node, index + 1, costWithInsertion, editCount);
 
-    if (editCost + SLIP_COST <= maxCost && index + 1 < word.length) {
+    if (editCost + SLIP_COST <= costLimit && index + 1 < word.length) {
       const child = findChild(tree, node, word.charCodeAt(index + 1));
       const transposedNode = child && findChild(tree, child, typedCode);
-      if (transposedNode) visitNode(transposedNode, index + 2, editCost + SLIP_COST);
+      followWord(transposedNode, index + 2, editCost + SLIP_COST, editCount);
     }
   }
 
-  visitNode(tree.root, 0, 0);
+  followWord(tree.root, 0, 0, 0);
   return matches;
 }

@@ -1,10 +1,10 @@
+import { MIN_QUERY_LENGTH } from '../contract/limits';
 import type { Suggestion } from '../contract/suggestions';
 import { buildSuggestion } from './buildSuggestion';
-import { SOUND_COST, WRONG_LETTER_COST } from './editCosts';
+import { SLIP_COST, SOUND_COST, WRONG_LETTER_COST } from './editCosts';
 import { switchKeyboardLayout } from './keyboardLayout';
 import { matchProducts } from './matchProducts';
 import { parseQuery, type ParsedQuery, type Term } from './parseQuery';
-import { matchQualifiers } from './qualifiers';
 import { createCandidate, insertCandidate, type Candidate, type StockPredicate } from './ranking';
 import type { SearchIndex } from './searchIndex';
 import { foldCase } from './searchText';
@@ -18,7 +18,7 @@ const PASSES = [
   { isLayoutSwitched: true, maxCost: 0 },
   { isLayoutSwitched: false, maxCost: BY_EAR_MAX_COST },
   { isLayoutSwitched: false, maxCost: WRONG_LETTER_COST },
-  { isLayoutSwitched: true, maxCost: WRONG_LETTER_COST },
+  { isLayoutSwitched: true, maxCost: SLIP_COST },
   { isLayoutSwitched: false, maxCost: 2 * WRONG_LETTER_COST },
 ];
 
@@ -29,13 +29,12 @@ function rankProducts(
   isPackInStock: StockPredicate,
 ): Candidate[] {
   const ranking: Candidate[] = [];
+  if (query.joinedTerm.text.length < MIN_QUERY_LENGTH) return ranking;
   const addProducts = (terms: Term[]): void =>
     matchProducts(index, terms, maxCost, (product, termMatches) => {
-      const qualifierMatch = matchQualifiers(product, query.qualifiers);
-      const candidate = createCandidate(product, termMatches, qualifierMatch, query.foldedText);
-      insertCandidate(ranking, candidate, isPackInStock);
+      insertCandidate(ranking, createCandidate(product, termMatches, query), isPackInStock);
     });
-  if (query.joinedTerm) addProducts([query.joinedTerm]);
+  addProducts([query.joinedTerm]);
   addProducts(query.terms);
   return ranking;
 }
@@ -49,7 +48,7 @@ function rankByOneTerm(
   if (query.terms.length < 2) return [];
   for (const { text, readings } of query.terms) {
     if (text.length < MIN_STANDALONE_WORD_LENGTH) continue;
-    const termQuery = { ...query, joinedTerm: undefined, terms: [{ text, readings }] };
+    const termQuery = { ...query, joinedTerm: { text, readings }, terms: [] };
     const ranking = rankProducts(index, termQuery, BY_EAR_MAX_COST, isPackInStock).filter(
       ({ termMatches: [match] }) => match.start === 0 && match.isWholeWord,
     );

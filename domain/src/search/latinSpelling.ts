@@ -3,9 +3,6 @@ type SpellingRule = [pattern: RegExp, replacement: string];
 const LATIN_ALPHABET = 'abcdefghijklmnopqrstuvwxyz';
 const CYRILLIC_BY_SOUND = 'абцдефгхийклмнопкрстуввхиз';
 
-const LATIN_LOOK_ALIKES = 'abcehkmoptxy';
-const CYRILLIC_LOOK_ALIKES = 'авсенкмортху';
-
 /** Russian words in Latin letters: "tseftriakson", "glyukoza". Rules apply in order. */
 const TRANSLITERATION_RULES: SpellingRule[] = [
   [/shch|sch|shh/g, 'щ'],
@@ -29,10 +26,6 @@ const INTERNATIONAL_RULES: SpellingRule[] = [
   [/^sodium/, 'натрия'],
   [/^potassium/, 'калия'],
   [/^magnesium/, 'магния'],
-  // Latin and English endings that the Russian name lacks.
-  [/(...)ium$/, '$1ий'],
-  [/(...a)ge$/, '$1ж'],
-  [/(...[^aeiou])(e|um)$/, '$1'],
   [/ph/g, 'ф'],
   [/th/g, 'т'],
   [/sc?h/g, 'ш'],
@@ -48,6 +41,10 @@ const INTERNATIONAL_RULES: SpellingRule[] = [
   [/^[ao]?e/, 'э'],
   [/oo/g, 'у'],
   [/ee/g, 'и'],
+  // Latin and English endings that the Russian name lacks.
+  [/(...)ium$/, '$1ий'],
+  [/(...a)ge$/, '$1ж'],
+  [/(...[^aeiou])(e|um)$/, '$1'],
 ];
 
 export function hasLatinLetters(foldedText: string): boolean {
@@ -62,11 +59,9 @@ export function replaceLatinBySound(foldedText: string): string {
   );
 }
 
-export function replaceLookAlikes(foldedText: string): string {
-  return foldedText.replace(
-    /[abcehkmoptxy]/g,
-    (letter) => CYRILLIC_LOOK_ALIKES[LATIN_LOOK_ALIKES.indexOf(letter)],
-  );
+/** "folic acid" becomes "fol acid": the Russian suffix («-иевая», «-иновая») is unpredictable. */
+export function removeAcidSuffix(foldedQuery: string): string {
+  return /\bacid/.test(foldedQuery) ? foldedQuery.replace(/\Bic(um|i)?\b/, '') : foldedQuery;
 }
 
 function applyRules(word: string, rules: SpellingRule[]): string {

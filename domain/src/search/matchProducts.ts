@@ -1,3 +1,4 @@
+import { groupItems } from '../catalogue/collections';
 import { matchTerm, type TermMatch } from './matchTerm';
 import type { Term } from './parseQuery';
 import { hasMatchingPack } from './qualifiers';
@@ -9,16 +10,6 @@ export type ProductVisitor = (product: IndexedProduct, termMatches: TermMatch[])
 interface TermLookup {
   term: Term;
   matchesByText: Map<SearchText, TermMatch[]>;
-}
-
-function groupByText(matches: TermMatch[]): Map<SearchText, TermMatch[]> {
-  const groups = new Map<SearchText, TermMatch[]>();
-  for (const match of matches) {
-    const group = groups.get(match.entry.text);
-    if (group) group.push(match);
-    else groups.set(match.entry.text, [match]);
-  }
-  return groups;
 }
 
 function compareMatches(left: TermMatch, right: TermMatch): number {
@@ -72,7 +63,10 @@ export function matchProducts(
   }
   const lookups = results
     .filter((result) => result !== rarest)
-    .map(({ term, matches }) => ({ term, matchesByText: groupByText(matches) }));
+    .map(({ term, matches }) => ({
+      term,
+      matchesByText: groupItems(matches, ({ entry }) => entry.text),
+    }));
   for (const match of rarest?.matches ?? []) {
     for (const product of match.entry.products) {
       const termMatches = matchOtherTerms(product, match, lookups);

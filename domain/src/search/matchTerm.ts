@@ -1,5 +1,5 @@
 import type { TextRange } from '../contract/suggestions';
-import { getCostLimit, SOUND_COST, UNFINISHED_WORD_COST } from './editCosts';
+import { getCostLimit, INNER_WORD_COST, SOUND_COST, UNFINISHED_WORD_COST } from './editCosts';
 import { findPrefixes, type PrefixMatch } from './findPrefixes';
 import type { Term } from './parseQuery';
 import type { IndexEntry, SearchIndex } from './searchIndex';
@@ -7,6 +7,7 @@ import { isCaseEnding } from './wordEndings';
 
 /** A term found at one entry. The range is of `entry.text.letters`. */
 export interface TermMatch extends TextRange {
+  term: Term;
   entry: IndexEntry;
   cost: number;
   isWholeWord: boolean;
@@ -21,6 +22,7 @@ function countLettersToWordEnd(entry: IndexEntry, length: number): number {
 }
 
 function matchEntry(
+  term: Term,
   entry: IndexEntry,
   prefix: PrefixMatch,
   readingCost: number,
@@ -36,8 +38,10 @@ function matchEntry(
   } else if (cost > 0 && !isWholeWord) {
     cost += UNFINISHED_WORD_COST;
   }
+  if (prefix.editCost > 0 && entry.offset > 0) cost += INNER_WORD_COST;
   if (cost > costLimit) return undefined;
   return {
+    term,
     entry,
     start: entry.offset,
     end: entry.offset + length,
@@ -55,7 +59,7 @@ export function matchTerm(index: SearchIndex, term: Term, maxCost: number): Term
     const costLimit = Math.max(maxEditCost, SOUND_COST);
     for (const prefix of findPrefixes(index.tree, reading.text, maxEditCost)) {
       for (let entryIndex = prefix.node.start; entryIndex < prefix.node.end; entryIndex += 1) {
-        const match = matchEntry(index.entries[entryIndex], prefix, reading.cost, costLimit);
+        const match = matchEntry(term, index.entries[entryIndex], prefix, reading.cost, costLimit);
         if (match) matches.push(match);
       }
     }

@@ -1,9 +1,10 @@
+import { replaceHomoglyphs } from '../catalogue/spelling';
 import { SOUND_COST } from './editCosts';
 import {
   convertInternationalName,
   convertTransliteration,
   hasLatinLetters,
-  replaceLookAlikes,
+  removeAcidSuffix,
 } from './latinSpelling';
 import { findFormPrefixes, type Qualifier } from './qualifiers';
 import { getQueryQuantityKey, QUANTITY_PATTERN } from './quantityKeys';
@@ -13,12 +14,13 @@ import { removeCaseEnding } from './wordEndings';
 // A quantity, a code such as «в12», or a word.
 const TOKEN_PATTERN = new RegExp(`${QUANTITY_PATTERN.source}|[a-zа-я]\\d+|р-р|[a-zа-я]+`, 'g');
 // A preposition before a word, or the denominator of a concentration.
-const FILLER_PATTERN = / (?:в|с|для|от|по)(?= [а-я]{3})| по(?= \d)|\/(?:мл|г|доза)(?![а-я])/g;
+const FILLER_PATTERN =
+  / (?:в|с|для|от|по)(?= [а-я]{3})| по(?= \d)| для$|\/[\d., ]*(?:мл|г|доза)(?![а-я])/g;
 
 /** Shorter words, such as «с» in «витамин с», must match: they tell medicines apart. */
 const MIN_OPTIONAL_WORD_LENGTH = 3;
-/** A shorter all-Latin query, such as "pa" or "kapo", consists of look-alikes by chance. */
-const MIN_LOOK_ALIKE_WORD_LENGTH = 5;
+/** A shorter all-Latin query, such as "pa" or "kapo", consists of homoglyphs by chance. */
+const MIN_HOMOGLYPH_WORD_LENGTH = 5;
 
 /** One way to read a typed word. A `cost` above 0 marks a guess. */
 interface Reading {
@@ -36,8 +38,9 @@ export interface Term {
 
 export interface ParsedQuery {
   foldedText: string;
-  /** The whole query as one word, which matches whatever the spacing. Absent for a single word. */
-  joinedTerm: Term | undefined;
+  /** The whole query as one word, which matches whatever the spacing. */
+  joinedTerm: Term;
+  /** Empty for a query of one word. */
   terms: Term[];
   qualifiers: Qualifier[];
 }
@@ -46,8 +49,8 @@ function listReadings(word: string, foldedQuery: string): Reading[] {
   const readings = [{ text: word, cost: 0 }];
   if (!hasLatinLetters(word)) return readings;
   readings.push({ text: convertTransliteration(word), cost: 0 });
-  if (word.length >= MIN_LOOK_ALIKE_WORD_LENGTH || /[а-я\d]/.test(foldedQuery)) {
-    const text = replaceLookAlikes(word);
+  if (word.length >= MIN_HOMOGLYPH_WORD_LENGTH || /[а-я\d]/.test(foldedQuery)) {
+    const text = replaceHomoglyphs(word);
     if (!hasLatinLetters(text)) readings.push({ text, cost: 0 });
   }
   readings.push({ text: convertInternationalName(word), cost: SOUND_COST });
@@ -71,14 +74,13 @@ function findFormQualifier(term: Term, catalogueFormPrefixes: Set<string>): Qual
 
 export function parseQuery(foldedText: string, catalogueFormPrefixes: Set<string>): ParsedQuery {
   const words = splitWords(foldedText);
-  if (words.length <= 1) {
-    const terms = words.map((word) => createTerm(word, foldedText));
-    return { foldedText, joinedTerm: undefined, terms, qualifiers: [] };
-  }
+  const joinedTerm = createTerm(words.join(''), foldedText);
+  if (words.length <= 1) return { foldedText, joinedTerm, terms: [], qualifiers: [] };
 
   const wordTerms: Term[] = [];
   const qualifiers: Qualifier[] = [];
-  for (const match of foldedText.replace(FILLER_PATTERN, '').matchAll(TOKEN_PATTERN)) {
+  const significantText = removeAcidSuffix(foldedText).replace(FILLER_PATTERN, '');
+  for (const match of significantText.matchAll(TOKEN_PATTERN)) {
     const [token, , digits] = match;
     if (digits) {
       const letters = digits.replace(/\D/g, '');
@@ -89,7 +91,6 @@ export function parseQuery(foldedText: string, catalogueFormPrefixes: Set<string
     }
   }
 
-  const joinedTerm = createTerm(words.join(''), foldedText);
   // In «кап 25» or «вода для инъекций» the words that look like a form are the name.
   if (wordTerms.every((term) => term.formQualifier)) {
     const terms = wordTerms.map(({ text, readings }) => ({ text, readings }));
@@ -98,7 +99,8 @@ export function parseQuery(foldedText: string, catalogueFormPrefixes: Set<string
   const terms: Term[] = [];
   for (const term of wordTerms) {
     if (term.formQualifier && term.text.length >= MIN_OPTIONAL_WORD_LENGTH) {
-      qualifiers.push(term.formQualifier);
+      // Forms go first: in «нурофен 200 сироп» the number is the volume, not a tablet's strength.
+      qualifiers.unshift(term.formQualifier);
     } else {
       terms.push(term);
     }

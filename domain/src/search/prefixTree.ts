@@ -39,3 +39,11 @@ export function getChildren(tree: PrefixTree, node: PrefixNode): PrefixNode[] {
   node.children ??= createChildren(tree.sortedKeys, node);
   return node.children;
 }
+
+export function findChild(
+  tree: PrefixTree,
+  node: PrefixNode,
+  letterCode: number,
+): PrefixNode | undefined {
+  return getChildren(tree, node).find((child) => child.letterCode === letterCode);
+}

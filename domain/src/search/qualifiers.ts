@@ -63,19 +63,20 @@ export function matchQualifiers(
 ): QualifierMatch {
   const match: QualifierMatch = { preferredPacks: [], nameRanges: [], unmatchedCount: 0 };
   for (const qualifier of qualifiers) {
-    const remainingPacks = filterPacks(
-      match.preferredPacks.length > 0 ? match.preferredPacks : packs,
-      qualifier,
-    );
-    if (remainingPacks.length > 0) match.preferredPacks = remainingPacks;
-
     const word = name.words.find(({ offset }) =>
       name.letters.startsWith(qualifier.letters, offset),
     );
     if (word)
       match.nameRanges.push({ start: word.offset, end: word.offset + qualifier.letters.length });
+    // Every pack of «Нурофен для детей» is for children, whatever its form says.
+    if (word && qualifier.kind === 'form') continue;
 
-    if (remainingPacks.length === 0 && !word) match.unmatchedCount += 1;
+    const remainingPacks = filterPacks(
+      match.preferredPacks.length > 0 ? match.preferredPacks : packs,
+      qualifier,
+    );
+    if (remainingPacks.length > 0) match.preferredPacks = remainingPacks;
+    else if (!word) match.unmatchedCount += 1;
   }
   return match;
 }

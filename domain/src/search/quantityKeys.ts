@@ -19,13 +19,17 @@ const MICROGRAMS_BY_UNIT = new Map([
   ['мг', 1_000],
   ['г', 1_000_000],
 ]);
+const MULTIPLIERS_BY_NAME = new Map([
+  ['тыс', 1_000],
+  ['млн', 1_000_000],
+]);
 const MILLIGRAMS_PER_ML_IN_PERCENT = 10;
 
 const UNIT_ALTERNATIVES = Array.from(UNITS_BY_SPELLING.keys()).join('|');
 
-/** Groups: the count sign, the number and the unit. Applies to folded text. */
+/** Groups: the count sign, the number, the multiplier and the unit. Applies to folded text. */
 export const QUANTITY_PATTERN = new RegExp(
-  `([№n] ?)?(\\d+(?:\\s000)*(?:[.,]\\d+)?)(?:\\s*(${UNIT_ALTERNATIVES})(?![a-zа-я]))?`,
+  `([№n] ?)?(\\d+(?:\\s000)*(?:[.,]\\d+)?)(?:\\s*(тыс|млн)\\.?)?(?:\\s*(${UNIT_ALTERNATIVES})(?![a-zа-я]))?`,
   'g',
 );
 
@@ -34,9 +38,11 @@ interface Quantity {
   unit: string;
 }
 
-function parseQuantity([, countSign, digits, unitSpelling]: RegExpMatchArray): Quantity {
+function parseQuantity(quantityMatch: RegExpMatchArray): Quantity {
+  const [, countSign, digits, multiplierName, unitSpelling] = quantityMatch;
+  const multiplier = MULTIPLIERS_BY_NAME.get(multiplierName) ?? 1;
   return {
-    value: Number(digits.replace(/\s/g, '').replace(',', '.')),
+    value: Number(digits.replace(/\s/g, '').replace(',', '.')) * multiplier,
     unit: countSign ? 'шт' : (UNITS_BY_SPELLING.get(unitSpelling) ?? ''),
   };
 }
@@ -70,6 +76,8 @@ export function listPackQuantityKeys(foldedText: string): string[] {
   // Read backwards: in «875+125 мг» the first number takes the unit of the second.
   for (const match of Array.from(foldedText.matchAll(QUANTITY_PATTERN)).reverse()) {
     const { value, unit: ownUnit } = parseQuantity(match);
+    const isDenominator = foldedText[match.index - 1] === '/' && ownUnit === 'мл';
+    if (isDenominator) continue;
     unit = ownUnit || unit;
     for (const quantity of convertToAllMassUnits({ value, unit })) {
       keys.push(formatKey(quantity), formatKey({ ...quantity, unit: '' }));

@@ -1,19 +1,22 @@
+import { getSpellingKey } from '../catalogue/spelling';
 import type { Pack } from '../contract/catalogue';
 import type { TermMatch } from './matchTerm';
-import type { QualifierMatch } from './qualifiers';
+import type { ParsedQuery } from './parseQuery';
+import { matchQualifiers, type QualifierMatch } from './qualifiers';
 import type { IndexedProduct } from './searchIndex';
-import { foldCase } from './searchText';
 
 const MAX_SUGGESTION_COUNT = 10;
 
 /** Where the terms were found. Lower is better. */
 const TIERS = {
-  typedName: 0,
-  nameStartWholeWords: 1,
-  nameStart: 2,
-  insideName: 3,
-  wholeIngredient: 4,
-  ingredient: 5,
+  exactName: 0,
+  wholeWordPrefix: 1,
+  prefix: 2,
+  wholeWordsWithFirst: 3,
+  wordsWithFirst: 4,
+  innerWords: 5,
+  wholeIngredientWords: 6,
+  ingredientWords: 7,
 };
 
 export type StockPredicate = (pack: Pack) => boolean;
@@ -29,20 +32,24 @@ export interface Candidate {
   isInStock: boolean;
 }
 
-function getTier(termMatches: TermMatch[]): number {
+function getTier(termMatches: TermMatch[], isComplete: boolean, query: ParsedQuery): number {
   const isWholeWords = termMatches.every((match) => match.isWholeWord);
   if (!termMatches.every((match) => match.entry.isName)) {
-    return isWholeWords ? TIERS.wholeIngredient : TIERS.ingredient;
+    return isWholeWords ? TIERS.wholeIngredientWords : TIERS.ingredientWords;
   }
-  if (!termMatches.some((match) => match.start === 0)) return TIERS.insideName;
-  return isWholeWords ? TIERS.nameStartWholeWords : TIERS.nameStart;
+  if (!termMatches.some((match) => match.start === 0)) return TIERS.innerWords;
+  const { term, entry } = termMatches[0];
+  if (term !== query.joinedTerm)
+    return isWholeWords ? TIERS.wholeWordsWithFirst : TIERS.wordsWithFirst;
+  if (isComplete && getSpellingKey(entry.text.source) === getSpellingKey(query.foldedText))
+    return TIERS.exactName;
+  return isWholeWords ? TIERS.wholeWordPrefix : TIERS.prefix;
 }
 
 export function createCandidate(
   product: IndexedProduct,
   termMatches: TermMatch[],
-  qualifierMatch: QualifierMatch,
-  foldedQuery: string,
+  query: ParsedQuery,
 ): Candidate {
   let cost = 0;
   let matchedLength = 0;
@@ -52,8 +59,8 @@ export function createCandidate(
   }
   const { entry, isWholeWord } = termMatches[0];
   const isComplete = isWholeWord && matchedLength >= entry.text.letters.length;
-  const isTypedName = isComplete && entry.isName && foldCase(product.name.source) === foldedQuery;
-  const tier = isTypedName ? TIERS.typedName : getTier(termMatches);
+  const tier = getTier(termMatches, isComplete, query);
+  const qualifierMatch = matchQualifiers(product, query.qualifiers);
   return { product, termMatches, qualifierMatch, cost, tier, isComplete, isInStock: true };
 }
 
@@ -62,6 +69,7 @@ function compareCandidates(left: Candidate, right: Candidate): number {
     left.cost - right.cost ||
     left.tier - right.tier ||
     left.qualifierMatch.unmatchedCount - right.qualifierMatch.unmatchedCount ||
+    right.qualifierMatch.nameRanges.length - left.qualifierMatch.nameRanges.length ||
     Number(right.isComplete) - Number(left.isComplete) ||
     Number(right.isInStock) - Number(left.isInStock) ||
     left.product.sortOrder - right.product.sortOrder

@@ -1,5 +1,7 @@
+import { compareMedicineIds } from '../catalogue/buildPacks';
+import { replaceHomoglyphs } from '../catalogue/spelling';
 import type { Pack } from '../contract/catalogue';
-import { hasLatinLetters, replaceLatinBySound, replaceLookAlikes } from './latinSpelling';
+import { hasLatinLetters, replaceLatinBySound } from './latinSpelling';
 import { createPrefixTree, type PrefixTree } from './prefixTree';
 import { listPackQuantityKeys } from './quantityKeys';
 import { createSearchText, foldCase, splitWords, type SearchText } from './searchText';
@@ -14,7 +16,7 @@ export interface IndexedPack {
 
 export interface IndexedProduct {
   name: SearchText;
-  /** Packs with the product's commonest ingredients come first. */
+  /** Packs with the product's commonest ingredients first, then «30 мг» before «30 мг/5 мл». */
   packs: IndexedPack[];
   /** The last tie-break: shorter names first, then alphabetical order. */
   sortOrder: number;
@@ -54,13 +56,19 @@ function compareByCodeUnits(left: string, right: string): number {
   return left < right ? -1 : 1;
 }
 
-function sortByIngredientFrequency(packs: IndexedPack[]): IndexedPack[] {
+function sortPacks(packs: IndexedPack[]): IndexedPack[] {
   const countMedicines = ({ ingredients }: IndexedPack): number =>
     packs.reduce(
       (sum, other) => sum + (other.ingredients === ingredients ? other.pack.makers.length : 0),
       0,
     );
-  return [...packs].sort((left, right) => countMedicines(right) - countMedicines(left));
+  const isConcentration = ({ pack }: IndexedPack): boolean => pack.dosage.includes('/');
+  return [...packs].sort(
+    (left, right) =>
+      countMedicines(right) - countMedicines(left) ||
+      Number(isConcentration(left)) - Number(isConcentration(right)) ||
+      compareMedicineIds(left.pack.medicineId, right.pack.medicineId),
+  );
 }
 
 function createProducts(packGroups: Pack[][]): IndexedProduct[] {
@@ -84,7 +92,7 @@ function createProducts(packGroups: Pack[][]): IndexedProduct[] {
     )
     .map(({ name, packs }, sortOrder) => ({
       name,
-      packs: sortByIngredientFrequency(packs.map(indexPack)),
+      packs: sortPacks(packs.map(indexPack)),
       sortOrder,
     }));
 }
@@ -104,7 +112,7 @@ function groupByIngredients(products: IndexedProduct[]): Map<SearchText, Indexed
 /** «L-Тироксин» and «Протафан HM» are also typed in Cyrillic alone. All spellings have one length. */
 function listSpellings(letters: string): string[] {
   if (!hasLatinLetters(letters)) return [letters];
-  return [...new Set([letters, replaceLatinBySound(letters), replaceLookAlikes(letters)])];
+  return [...new Set([letters, replaceLatinBySound(letters), replaceHomoglyphs(letters)])];
 }
 
 function createEntries(text: SearchText, products: IndexedProduct[]): IndexEntry[] {

@@ -1,3 +1,4 @@
+import { groupItems } from '@medunitsa/domain/catalogue/collections';
 import type { Pack } from '@medunitsa/domain/contract/catalogue';
 import type { Suggestion } from '@medunitsa/domain/contract/suggestions';
 import { findSuggestions } from '@medunitsa/domain/search/findSuggestions';
@@ -15,13 +16,11 @@ interface IndexedCatalogue {
 type SuggestionFinder = (cityExternalId: string, queryText: string) => Promise<Suggestion[]>;
 
 function indexCatalogue(catalogue: Catalogue): IndexedCatalogue {
-  const packsByProductId = new Map<number, Pack[]>();
-  for (const { productId, pack } of catalogue.entries) {
-    packsByProductId.set(productId, [...(packsByProductId.get(productId) ?? []), pack]);
-  }
+  const productEntries = groupItems(catalogue.entries, ({ productId }) => productId).values();
+  const packGroups = Array.from(productEntries, (entries) => entries.map(({ pack }) => pack));
   return {
     catalogue,
-    searchIndex: createSearchIndex([...packsByProductId.values()]),
+    searchIndex: createSearchIndex(packGroups),
     packIdsByPack: new Map(catalogue.entries.map(({ pack, packId }) => [pack, packId])),
   };
 }
