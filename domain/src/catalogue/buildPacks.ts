@@ -4,7 +4,7 @@ import { findLargestGroup, findMostFrequentText, groupItems } from './collection
 import { getIngredientKey, parseIngredients } from './ingredients';
 import { normaliseRow, type NormalisedRow } from './normaliseRow';
 import { isRestrictedIngredientSet } from './restrictedIngredients';
-import { formatStrength } from './strength';
+import { chooseDosageText } from './strength';
 import { chooseTradeName } from './tradeName';
 
 type MedicineRow = CatalogueRow & { medicineId: string };
@@ -77,8 +77,7 @@ function buildProductPacks(productMedicines: Medicine[]): KeyedPack[] {
       (medicine) => medicine.strengthKey === strengthKey,
     );
     const form = findMostFrequentText(sameForm.map((medicine) => medicine.form));
-    const dosageText = findMostFrequentText(sameStrength.map((medicine) => medicine.dosage));
-    const dosage = formatStrength(dosageText, prefersMicrograms);
+    const dosage = chooseDosageText(sameStrength, prefersMicrograms);
     return { productKey, packKey, pack: buildPack(medicines, { tradeName, form, dosage }) };
   });
 }

@@ -1,6 +1,7 @@
 import type { AmountUnit } from '../contract/catalogue';
 import { NUMBER_SOURCE, roundDecimal } from './decimals';
-import { isDryForm, isInjectableForm } from './releaseForm';
+import { isCountableForm, isDryForm, isInjectableForm } from './releaseForm';
+import { splitAtPattern } from './spelling';
 import type { Description } from './splitDescription';
 
 export interface Measure {
@@ -16,7 +17,7 @@ export interface PackContents {
   capacities: Measure[];
   /** The measures of a solvent or of other items in the kit. */
   kitMeasures: Measure[];
-  /** Concentrations in the pack text of a medicine without a strength, in their order. */
+  /** Concentrations that only the pack text gives, as for dialysis and feeding solutions. */
   concentrations: string[];
   device: string | null;
   solvent: 'lidocaine' | 'other' | null;
@@ -27,7 +28,8 @@ const MEASURE_PATTERN = new RegExp(
   'g',
 );
 const CONCENTRATION_PATTERN = new RegExp(`${NUMBER_SOURCE} ?(?:%|(?:ммоль|мг|г)/м?л)`, 'g');
-const KIT_START_PATTERN = /комплект|растворител/;
+/** A kit ends at its closing slash, or else with the text. */
+const KIT_PATTERN = /(?:комплект|растворител).*?(?:\/(?= ?[,-])|$)/g;
 const CONTAINER_PATTERN = /флакон|ампул|бутыл|шприц|банк|баллон|контейнер|канистр/;
 
 const BASE_MEASURES: Record<string, Measure> = {
@@ -65,40 +67,52 @@ function removeDuplicates(measures: Measure[], excludedMeasures: Measure[]): Mea
   return [...measuresByKey.values()];
 }
 
-function splitText(text: string, pattern: RegExp): [before: string, rest: string] {
-  const index = pattern.exec(text)?.index ?? text.length;
-  return [text.slice(0, index), text.slice(index)];
-}
-
 function findSolvent(kitText: string): PackContents['solvent'] {
   if (kitText.includes('лидокаин')) return 'lidocaine';
   return /растворител|вод[а-я]+ для инъекций/.test(kitText) ? 'other' : null;
 }
 
-export function parsePackContents({ form, dosage, packText }: Description): PackContents {
-  const text = packText.toLowerCase();
-  const [mainText, kitText] = splitText(text, KIT_START_PATTERN);
-  const [leadingText, containerText] = splitText(mainText, CONTAINER_PATTERN);
-  const leadingMeasures = parseMeasures(leadingText);
-  const containerMeasures = parseMeasures(containerText);
-  const hasLeadingVolume = leadingMeasures.some(({ unit }) => unit === 'ml');
-  const isCapacity = ({ unit }: Measure): boolean =>
-    unit === 'ml' && (hasLeadingVolume || isDryForm(form));
+function findInjectionDevice(mainText: string, form: string): string | null {
+  if (!isInjectableForm(form)) return null;
+  return INJECTION_DEVICES.find(([pattern]) => pattern.test(mainText))?.[1] ?? null;
+}
 
+function parseMainMeasures(
+  mainText: string,
+  { form, dosage }: Description,
+): Pick<PackContents, 'netMeasures' | 'capacities'> {
+  const [leadingMeasures, containerMeasures] = splitAtPattern(mainText, CONTAINER_PATTERN).map(
+    parseMeasures,
+  );
+  const hasNetAmount = leadingMeasures.some(({ unit }) => unit !== 'dose');
+  const isCapacity = ({ unit }: Measure): boolean =>
+    unit === 'ml' && (hasNetAmount || isDryForm(form) || isCountableForm(form));
   // «1 г, флакон» beside the strength «1 г» says nothing new.
-  const strengthMeasures = /[+/]/.test(dosage) ? [] : parseMeasures(dosage.toLowerCase());
+  const strengthMeasures = /^[\d.]+ ?м?г$/i.test(dosage) ? parseMeasures(dosage.toLowerCase()) : [];
   const netMeasures = removeDuplicates(
     [...leadingMeasures, ...containerMeasures.filter((measure) => !isCapacity(measure))],
     strengthMeasures,
   );
-  const device = INJECTION_DEVICES.find(([pattern]) => pattern.test(mainText));
+  // Tablets in a jar of any size are the same pack as tablets in a blister.
+  const capacities = isCountableForm(form) ? [] : containerMeasures.filter(isCapacity);
+  return { netMeasures, capacities: removeDuplicates(capacities, netMeasures) };
+}
+
+export function parsePackContents(description: Description): PackContents {
+  const text = description.packText.toLowerCase();
+  const kitText = (text.match(KIT_PATTERN) ?? []).join(', ');
+  const mainText = text.replace(KIT_PATTERN, '');
+  const solvent = findSolvent(kitText);
+  const { netMeasures, capacities } = parseMainMeasures(mainText, description);
+  const isKitActive = description.dosage === '' && solvent === null;
+  const concentrations = new Set((isKitActive ? text : mainText).match(CONCENTRATION_PATTERN));
   return {
     netMeasures,
-    capacities: removeDuplicates(containerMeasures.filter(isCapacity), netMeasures),
-    kitMeasures: removeDuplicates(parseMeasures(kitText), []),
-    concentrations: dosage === '' ? [...new Set(text.match(CONCENTRATION_PATTERN))] : [],
-    device: device && (device[1] !== 'шприц' || isInjectableForm(form)) ? device[1] : null,
-    solvent: findSolvent(kitText),
+    capacities,
+    kitMeasures: removeDuplicates(parseMeasures(kitText), solvent ? [] : netMeasures),
+    concentrations: [...concentrations].filter((value) => value !== description.dosage),
+    device: findInjectionDevice(mainText, description.form),
+    solvent,
   };
 }
 

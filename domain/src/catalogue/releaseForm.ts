@@ -1,3 +1,4 @@
+import { formatDecimalCommas } from './decimals';
 import { cleanText, collapseWhitespace, foldLetters } from './spelling';
 
 /** Spellings of a form's first word, with the word to display. */
@@ -10,7 +11,8 @@ const NOUN_SPELLINGS: [pattern: RegExp, noun: string][] = [
 ];
 
 const ADJECTIVE_ENDING_PATTERN = /(?:ая|ое|[ыи][ейм]|ой|ого)$/;
-const FUNCTION_WORDS = new Set(['и', 'для']);
+// Catalogues give one barcode as both «покрытые оболочкой» and «покрытые пленочной оболочкой».
+const IGNORED_WORDS = new Set(['и', 'для', 'пленочной']);
 
 function pluraliseAdjectives(text: string): string {
   return text
@@ -30,12 +32,11 @@ export function formatForm(text: string): string {
   const lowerCaseForm = cleanText(text)
     .replace(/\S*[а-яё]\S*/gi, foldLetters)
     .replace(/^р-р/, 'раствор');
-  return collapseWhitespace(
-    pluraliseForm(lowerCaseForm)
-      .replace(/[ ,]+(?=покрыты)/, ', ')
-      .replace(/ *([,:]) */g, '$1 ')
-      .replace(/[ ,;:-]+$/, ''),
-  );
+  const punctuatedForm = pluraliseForm(lowerCaseForm)
+    .replace(/[ ,]+(?=покрыты)/, ', ')
+    .replace(/ *([,:]) */g, '$1 ')
+    .replace(/[ ,;:-]+$/, '');
+  return formatDecimalCommas(collapseWhitespace(punctuatedForm));
 }
 
 /** Ignores word order, adjective endings and punctuation in a result of `formatForm`. */
@@ -43,7 +44,7 @@ export function getFormKey(form: string): string {
   return foldLetters(form)
     .replace('с пролонгированным высвобождением', 'пролонгированного действия')
     .split(/[^\p{L}\d.,]+|[.,](?!\d)/u)
-    .filter((word) => word !== '' && !FUNCTION_WORDS.has(word))
+    .filter((word) => word !== '' && !IGNORED_WORDS.has(word))
     .map((word) => word.replace(ADJECTIVE_ENDING_PATTERN, '').replace(',', '.'))
     .sort()
     .join(' ');

@@ -41,3 +41,9 @@ export function getSpellingKey(text: string): string {
     .replace(/(\d)[^\p{L}\d]+(?=\d)/gu, '$1_')
     .replace(/[^\p{L}\d_+]|\+(?!$)/gu, '');
 }
+
+/** `rest` starts at the first match of `pattern`, and is empty when there is none. */
+export function splitAtPattern(text: string, pattern: RegExp): [before: string, rest: string] {
+  const index = pattern.exec(text)?.index ?? text.length;
+  return [text.slice(0, index), text.slice(index)];
+}

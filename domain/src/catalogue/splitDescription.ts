@@ -1,6 +1,7 @@
 import type { CatalogueRow } from './catalogueRow';
 import { NUMBER_SOURCE, normaliseNumbers } from './decimals';
-import { cleanText } from './spelling';
+import { formatForm, isCountableForm, isDryForm, isInjectableForm } from './releaseForm';
+import { cleanText, splitAtPattern } from './spelling';
 
 export type Description = Pick<CatalogueRow, 'form' | 'dosage' | 'packText'>;
 
@@ -16,18 +17,26 @@ const LEADING_STRENGTH_PATTERN = new RegExp(
   'i',
 );
 const GRAMS_PATTERN = new RegExp(`^${NUMBER_SOURCE} ?г$`, 'i');
-const CONTENTS_PATTERN = new RegExp(`^${NUMBER_SOURCE} ?(?:мл|л|доз[аы]?)(?![а-я/])`, 'i');
-/** Forms whose unit can weigh grams of the ingredient; for the others, grams are the net mass. */
-const GRAM_STRENGTH_FORM_PATTERN = /таблет|капсул|суппозитор|драже|инъекц|инфуз|введения/i;
+/** A volume or a count of doses in place of a strength, or a measure in brackets after one. */
+const CONTENTS_PATTERN = new RegExp(
+  String.raw`^${NUMBER_SOURCE} ?(?:мл|л|доз[аы]?)(?![а-я/])| \(${NUMBER_SOURCE} ?(?:мл|г|доз[аы]?)\)$`,
+  'i',
+);
+/** Fewer grams in the strength column can be a single oral dose. */
+const MIN_NET_GRAMS = 10;
 
 function normaliseField(text: string): string {
-  return normaliseNumbers(cleanText(text).replace(/\|/g, '/'));
+  return normaliseNumbers(cleanText(text).replace(/\|/g, '/').replace(/^-$/, ''));
+}
+
+/** «1 г» is the strength of a tablet or an injection, but the net mass of an ointment. */
+function isNetMassOfForm(text: string, form: string): boolean {
+  return GRAMS_PATTERN.test(text) && !isCountableForm(form) && !isInjectableForm(form);
 }
 
 function splitLeadingStrength(text: string, form: string): Omit<Description, 'form'> {
   const dosage = LEADING_STRENGTH_PATTERN.exec(text)?.[0] ?? '';
-  const isNetMass = GRAMS_PATTERN.test(dosage) && !GRAM_STRENGTH_FORM_PATTERN.test(form);
-  if (isNetMass) return { dosage: '', packText: text };
+  if (isNetMassOfForm(dosage, form)) return { dosage: '', packText: text };
   return { dosage, packText: text.slice(dosage.length) };
 }
 
@@ -59,19 +68,32 @@ function mergeFormTail(formTail: string, { form, dosage, packText }: Description
   };
 }
 
+/** Returns to the form the words that precede a strength in the pack text. */
+function joinFormContinuation(description: Description): Description {
+  const [words, rest] = splitAtPattern(description.packText, FORM_END_PATTERN);
+  if (description.dosage !== '' || !/введения|применения/.test(words)) return description;
+  const form = formatForm(`${description.form}, ${words}`);
+  const { dosage, packText } = splitLeadingStrength(rest, form);
+  return dosage === '' ? description : { form, dosage, packText };
+}
+
+function moveContentsToPackText({ form, dosage, packText }: Description): Description {
+  const isNetMass =
+    isNetMassOfForm(dosage, form) && !isDryForm(form) && parseFloat(dosage) >= MIN_NET_GRAMS;
+  const [strength, contents] = isNetMass ? ['', dosage] : splitAtPattern(dosage, CONTENTS_PATTERN);
+  return { form, dosage: strength, packText: contents ? `${contents}, ${packText}` : packText };
+}
+
 /**
  * Moves the form, the strength and the pack text each to its own field. Catalogues put all three
  * in the form column, give a volume as the strength, or cut «2,5 мг» into «таблетки 2» and «5 мг».
  */
 export function splitDescription(row: Description): Description {
-  const formText = normaliseField(row.form);
-  const formEndIndex = FORM_END_PATTERN.exec(formText)?.index ?? formText.length;
-  const { form, dosage, packText } = mergeFormTail(formText.slice(formEndIndex), {
-    form: formText.slice(0, formEndIndex),
+  const [form, formTail] = splitAtPattern(normaliseField(row.form), FORM_END_PATTERN);
+  const description = mergeFormTail(formTail, {
+    form: formatForm(form),
     dosage: normaliseField(row.dosage),
     packText: normaliseField(row.packText),
   });
-  if (CONTENTS_PATTERN.test(dosage))
-    return { form, dosage: '', packText: `${dosage}, ${packText}` };
-  return { form, dosage, packText };
+  return moveContentsToPackText(joinFormContinuation(description));
 }

@@ -1,3 +1,4 @@
+import { findMostFrequentText } from './collections';
 import {
   formatDecimal,
   formatDecimalCommas,
@@ -5,7 +6,7 @@ import {
   normaliseNumbers,
   roundDecimal,
 } from './decimals';
-import { isDryForm, isSemiSolidForm } from './releaseForm';
+import { isDryForm, isInjectableForm, isSemiSolidForm } from './releaseForm';
 import { foldLetters } from './spelling';
 
 interface Quantity {
@@ -89,7 +90,7 @@ function getComponentKey(component: Quantity, denominator: Quantity | null, form
   }
   const milligrams = MILLIGRAMS_BY_UNIT[component.unit];
   const value = roundDecimal((component.value * (milligrams ?? 1)) / (denominator?.value ?? 1));
-  const unit = milligrams ? 'мг' : component.unit;
+  const unit = milligrams ? 'мг' : component.unit.replace(/^ЕД$/, 'МЕ');
   return denominator ? `${value}${unit}/${denominator.unit}` : `${value}${unit}`;
 }
 
@@ -114,15 +115,42 @@ function formatComponent({ value, unit }: Quantity, prefersMicrograms: boolean):
   return unit === '%' ? `${formatDecimal(value)}%` : `${formatDecimal(value)} ${unit}`;
 }
 
-/** With `prefersMicrograms`, «0.1 мг» is shown as «100 мкг». */
-export function formatStrength(dosage: string, prefersMicrograms: boolean): string {
-  const strength = parseStrength(dosage);
-  if (!strength) return formatDecimalCommas(dosage).replace(/ ?([=+]) ?/g, ' $1 ');
-  const { components, denominator } = strength;
+function formatStrength({ components, denominator }: Strength, prefersMicrograms: boolean): string {
   const numerator = components
     .map((component) => formatComponent(component, prefersMicrograms))
     .join(' + ');
   if (!denominator) return numerator;
   if (denominator.value === 1) return `${numerator}/${denominator.unit}`;
   return `${numerator}/${formatDecimal(denominator.value)} ${denominator.unit}`;
+}
+
+function reduceDenominator({ components, denominator }: Strength): Strength {
+  const divisor = denominator?.value ?? 1;
+  return {
+    components: components.map(({ value, unit }) => ({ value: value / divisor, unit })),
+    denominator: denominator && { ...denominator, value: 1 },
+  };
+}
+
+/**
+ * Chooses the text to display for `spellings`, which all have one strength key.
+ * With `prefersMicrograms`, «0.1 мг» is shown as «100 мкг».
+ */
+export function chooseDosageText(
+  spellings: { dosage: string; form: string }[],
+  prefersMicrograms: boolean,
+): string {
+  const dosage = findMostFrequentText(spellings.map((spelling) => spelling.dosage));
+  const strength = parseStrength(dosage);
+  if (!strength) return formatDecimalCommas(dosage).replace(/ ?([=+]) ?/g, ' $1 ');
+  // «400 мг/16 мл» on a 4 ml vial would be read as the vial's contents.
+  const hasSeveralVialSizes = spellings.some(
+    (spelling) =>
+      isInjectableForm(spelling.form) &&
+      parseStrength(spelling.dosage)?.denominator?.value !== strength.denominator?.value,
+  );
+  return formatStrength(
+    hasSeveralVialSizes ? reduceDenominator(strength) : strength,
+    prefersMicrograms,
+  );
 }
