@@ -3,7 +3,7 @@ import type { z } from 'zod';
 import { ConnectionError } from './backend';
 import type { TokenStore } from './tokenStore';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export interface HttpClientOptions {
   baseUrl: string;
