@@ -6,7 +6,7 @@ const LOCAL_SERVER_URL = 'postgres://localhost:5432/postgres';
 
 /** An existing database on the PostgreSQL server, through which others are created and dropped. */
 function getMaintenanceUrl(): string {
-  return process.env.DATABASE_URL ?? LOCAL_SERVER_URL;
+  return process.env.DATABASE_URL || LOCAL_SERVER_URL;
 }
 
 export function buildDatabaseUrl(databaseName: string): string {

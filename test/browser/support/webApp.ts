@@ -1,11 +1,11 @@
 import { once } from 'node:events';
+import { LOOPBACK_HOST } from '@medunitsa/dev/server/addresses';
 import { createDevRoutes } from '@medunitsa/dev/server/devRoutes';
 import { spawnExpo } from '@medunitsa/dev/server/expoCli';
-import { LOOPBACK_HOST, startHttpServer, type HttpServer } from '@medunitsa/dev/server/httpServer';
 import type { SmsInbox } from '@medunitsa/dev/server/smsInbox';
-import type { Router } from '@medunitsa/server/http/router';
+import { createRouter, type Router } from '@medunitsa/server/http/router';
+import { startHttpServer } from '@medunitsa/server/runtime/httpServer';
 import { serveStatic } from '@hono/node-server/serve-static';
-import { Hono } from 'hono';
 import { proxy } from 'hono/proxy';
 
 const SERVER_PATHS = ['/v1/*', '/counter/*', '/health', '/openapi.json'];
@@ -26,8 +26,9 @@ export async function exportWebApp(outputDirectory: string): Promise<void> {
 export async function serveWebApp(
   server: { app: Router; smsSender: SmsInbox },
   source: WebAppSource,
-): Promise<HttpServer & { url: string }> {
-  const site = new Hono().route('/', createDevRoutes(server.smsSender));
+): Promise<{ url: string; closeServer(): Promise<void> }> {
+  const site = createRouter();
+  site.route('/', createDevRoutes(server.smsSender));
   site.on('ALL', SERVER_PATHS, (c) => server.app.fetch(c.req.raw, c.env));
   if ('metroUrl' in source) {
     site.all('*', (c) => {
@@ -38,6 +39,6 @@ export async function serveWebApp(
     const root = source.exportDirectory;
     site.get('*', serveStatic({ root }), serveStatic({ root, path: 'index.html' }));
   }
-  const httpServer = await startHttpServer(site);
-  return { ...httpServer, url: `http://${LOOPBACK_HOST}:${httpServer.port}` };
+  const { address, closeServer } = await startHttpServer(site, LOOPBACK_HOST, 0);
+  return { url: `http://${LOOPBACK_HOST}:${address.port}`, closeServer };
 }
