@@ -1,3 +1,5 @@
+import { normaliseBarcode } from '@medunitsa/domain/catalogue/barcode';
+import { isScientificNotation } from './parseNumber';
 import { quoteCell } from './tableFile';
 
 // GTIN-14 at most; at least an EAN-8 that lost two leading zeros in a spreadsheet.
@@ -13,15 +15,15 @@ export function parseBarcode(text: string): string | null {
     // Spreadsheets mark text as '460… or ="460…", and format numbers as 4 601 669 000 606,00.
     .replace(/^'|^="|"$|\s/g, '')
     .replace(/^\d{1,3}(,\d{3}){2,}/, (groupedDigits) => groupedDigits.replaceAll(',', ''))
-    .replace(/[.,]0+$/, '')
-    .replace(/^0+/, '');
-  return CANONICAL_BARCODE_PATTERN.test(digits) ? digits : null;
+    .replace(/[.,]0+$/, '');
+  const barcode = normaliseBarcode(digits);
+  return CANONICAL_BARCODE_PATTERN.test(barcode) ? barcode : null;
 }
 
 /** Explains, for a report, why `parseBarcode` returned null. */
 export function describeInvalidBarcode(text: string): string {
   if (text === '') return 'Не указан штрихкод';
-  if (/^\d([.,]\d+)?[eе]\+?\d+$/i.test(text)) {
+  if (isScientificNotation(text)) {
     return `Excel округлил штрихкод до ${quoteCell(text)}. Задайте столбцу текстовый формат и выгрузите файл заново`;
   }
   return `Не удалось прочитать штрихкод ${quoteCell(text)}: нужен один код из 8–14 цифр`;

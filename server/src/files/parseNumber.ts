@@ -1,6 +1,7 @@
 export type DecimalSeparator = ',' | '.';
 
 const SEPARATORS: DecimalSeparator[] = [',', '.'];
+const MIN_PADDED_COLUMN_LENGTH = 20;
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^([+-]?)(\d*|[1-9]\d{0,2}(?:[ '’.]\d{3})+)(?:,(\d+))?$/,
   '.': /^([+-]?)(\d*|[1-9]\d{0,2}(?:[ '’,]\d{3})+)(?:\.(\d+))?$/,
@@ -46,13 +47,19 @@ export function findDecimalSeparator(columns: string[][]): DecimalSeparator | un
   if (provenSeparators.length > 0) {
     return provenSeparators.length === 1 ? provenSeparators[0] : undefined;
   }
-  // Accounting exports pad every cell of a column to three decimals.
-  const samples = [...columns, cells]
+  // Accounting exports pad every number, or a whole column, to three decimals.
+  const longColumns = columns
     .map((column) => column.filter(Boolean))
-    .filter((column) => column.length > 1);
+    .filter((column) => column.length >= MIN_PADDED_COLUMN_LENGTH);
+  const samples = [cells.filter(Boolean), ...longColumns];
   return SEPARATORS.find((separator) =>
     samples.some((column) => column.every((cell) => cell.at(-4) === separator)),
   );
+}
+
+/** True for «4,60282E+12», the form in which Excel saves a long number without its last digits. */
+export function isScientificNotation(text: string): boolean {
+  return /^\d([.,]\d+)?[eе]\+\d+$/i.test(text);
 }
 
 /** Formats a typed number so that `parseNumber` needs no known separator for it. */

@@ -18,6 +18,8 @@ export interface Table<Field extends string> {
   rows: TableRow<Field>[];
   /** Rows with more cells than the header, whose `cells` may be shifted. */
   skippedRows: (SkippedRow & FileRecord & TableRow<Field>)[];
+  /** Rows that hold only a section title. */
+  groupRows: FileRecord[];
 }
 
 const TOTAL_LABEL_PATTERN = /^(итого?|всего|общий итог)(?!\p{L})|^(sub|grand )?totals?:?$/iu;
@@ -57,11 +59,15 @@ function mapRecordsToFields<Field extends string>(
     .filter(({ field }) => columns[field].isRequired)
     .map(({ index }) => index);
   const expectedCellCount = getExpectedCellCount(rawTable);
-  const table: Table<Field> = { rows: [], skippedRows: [] };
+  const table: Table<Field> = { rows: [], skippedRows: [], groupRows: [] };
 
   for (const { lineNumber, values } of records) {
+    if (isGroupRow(values)) {
+      table.groupRows.push({ lineNumber, values });
+      continue;
+    }
     const requiredValues = requiredIndexes.map((index) => values[index] ?? '');
-    if (isGroupRow(values) || isTotalRow(values, requiredValues)) continue;
+    if (isTotalRow(values, requiredValues)) continue;
     const isRepeatedHeader = requiredIndexes.every((index) => values.includes(header[index]));
     if (isRepeatedHeader) {
       if (fieldIndexes.every(({ index }) => values[index] === header[index])) continue;

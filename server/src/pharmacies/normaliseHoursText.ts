@@ -29,6 +29,8 @@ const REPLACEMENTS: [RegExp, string][] = [
   [createWordPattern('ежедневно|каждый день|без выходных|daily|в|во'), ' '],
   [createWordPattern('круглосуточн[а-я]+|24/7|(?<!(до|-) ?)24 ?(часа|ч)'), '00:00-24:00'],
   [createWordPattern('выходной( день)?|вых|закрыто|не работает|closed'), 'off'],
+  // «до 16-00» and «с 8-30» are single times, whereas «с 8-20» is a range.
+  [/(?<=до \d\d?)-(?=\d\d)|(?<=с \d\d?)-(?=00|30|45)/g, ':'],
   [createWordPattern('с|c|со|ч|час|часа|часов'), ' '],
   [createWordPattern('до|по'), '-'],
   [createWordPattern('и'), ','],

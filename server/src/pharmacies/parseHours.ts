@@ -1,7 +1,6 @@
 import { WEEKDAYS, type Pharmacy, type WeeklyHours } from '@medunitsa/domain/contract/pharmacies';
 import { DAY_CODES, DAY_LIST, normaliseHoursText } from './normaliseHoursText';
 import {
-  containsRange,
   convertToDayHours,
   parseTimeRanges,
   subtractRange,
@@ -76,7 +75,7 @@ function applyRules(rules: HoursRule[]): TimeRange[][] | null {
     const days = rule.isSeparated ? daysSinceLastBreak : previousRuleDays;
     for (const breakRange of rule.ranges) {
       const openRanges = days.flatMap((day) => week[day]);
-      if (!openRanges.some((range) => containsRange(range, breakRange))) return null;
+      if (subtractRange(openRanges, breakRange).length === openRanges.length) return null;
       for (const day of days) week[day] = subtractRange(week[day], breakRange);
     }
     daysSinceLastBreak = [];

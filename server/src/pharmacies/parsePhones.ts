@@ -1,5 +1,6 @@
 import type { PharmacyPhone } from '@medunitsa/domain/contract/pharmacies';
 import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { isScientificNotation } from '../files/parseNumber';
 import { quoteCell } from '../files/tableFile';
 
 interface ParsedPhones {
@@ -10,7 +11,7 @@ interface ParsedPhones {
 }
 
 const EXTENSION_WORD = String.raw`(?:доб\p{L}*|доп|вн\p{L}*|ext|x|#)`;
-const EXTENSION = String.raw`[ ,(]*${EXTENSION_WORD}[.: ]*(?<extension>\d{1,6})\)?`;
+const EXTENSION = String.raw`[ ,;(]*${EXTENSION_WORD}[.:= ]*(?<extension>\d{1,6})\)?`;
 // After a hyphenated number, two more digits are more likely a typing error than an extension.
 const HYPHEN_EXTENSION = String.raw`-(?<hyphenExtension>\d{3,6}|(?<=\d{7}-)\d\d?)`;
 // Ten digits that start with 7 or 8 are a prefixed number with a digit missing, except for 800.
@@ -19,7 +20,7 @@ const NUMBER = String.raw`(?<![\d+])(?<digits>(?:${PREFIX})\d(?:[ ().-]{0,3}\d){
 const PHONE_PATTERN = new RegExp(`${NUMBER}(?:${EXTENSION}|${HYPHEN_EXTENSION})?(?!\\d)`, 'giu');
 // A separator does not count inside brackets or before an extension.
 const SEPARATOR_PATTERN = new RegExp(
-  String.raw`(?:[;,\n|]|(?<!\p{L})/| или )(?![^(]*\))(?! *${EXTENSION_WORD}[.: ]*\d{1,6}(?![\d (-]{5}))`,
+  String.raw`(?:[;,\n|]|(?<!\p{L})/| или )(?![^(]*\))(?! *${EXTENSION_WORD}[.:= ]*\d{1,6}(?![\d (-]{5}))`,
   'iu',
 );
 
@@ -74,6 +75,9 @@ function parseSegment(segment: string): (PharmacyPhone | string)[] {
 
 /** Splits a cell into numbers, extensions and notes, which libphonenumber rejects as a whole. */
 export function parsePhones(text: string): ParsedPhones {
+  if (isScientificNotation(text)) {
+    return { phones: [], errors: [`Excel округлил телефон до ${quoteCell(text)}`] };
+  }
   const results = text
     .replace(/[\p{Dash_Punctuation}−]/gu, '-')
     .replace(/[^\S\n]+/g, ' ')

@@ -22,8 +22,9 @@ function parseTimeRange(text: string): TimeRange | null {
     .replace(/^(\d+)-(\d+)-(\d+)-(\d+)$/, '$1:$2-$3:$4')
     .split('-')
     .map(parseTime);
-  // «9-6» can mean 18:00 as well as 06:00 on the next day.
-  const isAmbiguous = /^\d+-\d+$/.test(text) && start <= NOON && end > 0 && end <= start;
+  // «9-6» can end at 18:00 as well as at 06:00, and «8-30» can be a single time.
+  const isAmbiguous =
+    /^\d+-\d+$/.test(text) && ((start <= NOON && end <= start) || end > MINUTES_PER_DAY);
   if (isAmbiguous || start >= MINUTES_PER_DAY) return null;
   if (start === 0 && end === MINUTES_PER_DAY - 1) return { start, end: MINUTES_PER_DAY };
   return { start, end: end <= start ? end + MINUTES_PER_DAY : end };
@@ -44,20 +45,16 @@ export function parseTimeRanges(text: string): TimeRange[] | null {
   return ranges;
 }
 
-export function containsRange(outer: TimeRange, inner: TimeRange): boolean {
-  return outer.start < inner.start && inner.end < outer.end;
-}
-
 /** Splits the range that contains `breakRange`, if there is one. */
 export function subtractRange(ranges: TimeRange[], breakRange: TimeRange): TimeRange[] {
-  return ranges.flatMap((range) =>
-    containsRange(range, breakRange)
-      ? [
-          { start: range.start, end: breakRange.start },
-          { start: breakRange.end, end: range.end },
-        ]
-      : [range],
-  );
+  return ranges.flatMap((range) => {
+    const offset = breakRange.start <= range.start ? MINUTES_PER_DAY : 0;
+    if (breakRange.end + offset >= range.end) return [range];
+    return [
+      { start: range.start, end: breakRange.start + offset },
+      { start: breakRange.end + offset, end: range.end },
+    ];
+  });
 }
 
 function formatTime(minutes: number): string {

@@ -2,6 +2,7 @@ import { pharmacyIdSchema } from '@medunitsa/domain/contract/primitives';
 import { calculateDistanceKm, type Coordinates } from '@medunitsa/domain/geo/distance';
 import type { pharmacies } from '../db/schema/pharmacies';
 import type { cities } from '../db/schema/regions';
+import { isScientificNotation } from '../files/parseNumber';
 import { quoteCell } from '../files/tableFile';
 import { parseHours } from './parseHours';
 import { parsePhones } from './parsePhones';
@@ -65,7 +66,7 @@ export function validatePharmacyRow(row: PharmacyRow, cityRows: CityRow[]): Vali
   const schedule = parseHours(row.hours);
   const rowErrors = [
     !pharmacyIdSchema.safeParse(id).success && 'Нужен код аптеки длиной до 64 символов',
-    /^\d[.,]\d+e\+\d+$/i.test(id) && `Excel округлил код аптеки до ${quoteCell(id)}`,
+    isScientificNotation(id) && `Excel округлил код аптеки до ${quoteCell(id)}`,
     city ? findCoordinatesError(row, city) : `Город ${quoteCell(row.cityId)} не найден`,
     name === '' && 'Не указано название',
     address === '' && 'Не указан адрес',

@@ -11,8 +11,7 @@ export async function loadBarcodeIndex(queryRunner: QueryRunner): Promise<Barcod
   const rows = await queryRunner
     .select({
       barcode: sql<string>`${medicines.barcode}`,
-      medicineId: sql<number | null>`case when min(${medicines.packId}) = max(${medicines.packId})
-        then min(${medicines.id}) end`,
+      medicineId: sql<number | null>`case when count(*) = 1 then min(${medicines.id}) end`,
     })
     .from(medicines)
     .where(isNotNull(medicines.barcode))

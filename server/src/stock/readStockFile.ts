@@ -20,6 +20,7 @@ type StockField = keyof typeof STOCK_COLUMNS;
 
 const QUANTITY_UNIT_PATTERN = / ?(шт|уп|упак)\.?$/i;
 const CURRENCY_PATTERN = /^(₽|rub) ?| ?(₽|руб(л[а-я]+)?|р|rub|rur)\.?$/gi;
+const PHARMACY_TITLE_PATTERN = /^(аптека|аптечный пункт|филиал)(?!\p{L})/iu;
 // Accounting systems print their zero date for goods without an expiry date.
 const NO_EXPIRY_PATTERN =
   /^([-–—. ]*|нет|бессрочно|null|(01\.01\.0001|0001-01-01|30\.12\.1899|1899-12-30).*)$/i;
@@ -48,6 +49,22 @@ function assertSingleHeaderRow({ lineNumber, cells }: TableRow<StockField>): voi
   }
 }
 
+/** Sections titled «Аптека №1» and «Аптека №2» would otherwise be summed as one pharmacy's batches. */
+function assertNoPharmacySections({ rows, groupRows }: Table<StockField>): void {
+  if (rows[0].cells.pharmacyId !== '') return;
+  const sectionRow = groupRows.find(
+    ({ lineNumber, values }) =>
+      lineNumber > rows[0].lineNumber &&
+      lineNumber < rows[rows.length - 1].lineNumber &&
+      PHARMACY_TITLE_PATTERN.test(values.join('')),
+  );
+  if (!sectionRow) return;
+  throw createFileError(
+    'pharmacy-missing',
+    `В строке ${sectionRow.lineNumber} начинается раздел ${quoteCell(sectionRow.values.join(''))}. Добавьте столбец «Код аптеки» или выгрузите каждую аптеку отдельно`,
+  );
+}
+
 /** The cells may have shifted, but the barcode is still needed to withhold the other batches. */
 function convertMisalignedRow(row: Table<StockField>['skippedRows'][number]): StockFileRow {
   const { lineNumber, reason, cells, values } = row;
@@ -64,8 +81,12 @@ function convertMisalignedRow(row: Table<StockField>['skippedRows'][number]): St
 }
 
 export async function readStockFile(file: TableFile): Promise<StockFileRow[]> {
-  const { rows, skippedRows } = await readTable(file, STOCK_COLUMNS);
-  if (rows.length > 0) assertSingleHeaderRow(rows[0]);
+  const table = await readTable(file, STOCK_COLUMNS);
+  const { rows, skippedRows } = table;
+  if (rows.length > 0) {
+    assertSingleHeaderRow(rows[0]);
+    assertNoPharmacySections(table);
+  }
   const quantities = rows.map(({ cells }) => cells.quantity.replace(QUANTITY_UNIT_PATTERN, ''));
   const prices = rows.map(({ cells }) => cells.price.replace(CURRENCY_PATTERN, ''));
   const separator = findDecimalSeparator([quantities, prices]);

@@ -1,6 +1,6 @@
 import type { SkippedRow, StockReport } from '@medunitsa/domain/contract/stock';
 import { addMinutes } from 'date-fns';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { pharmacies } from '../db/schema/pharmacies';
 import { cities } from '../db/schema/regions';
@@ -96,8 +96,6 @@ export function uploadGroupedStock(
   options: StockUploadOptions,
 ): Promise<StockReport> {
   return db.transaction(async (tx) => {
-    // A catalogue import holds this lock exclusively while it moves medicines between packs.
-    await tx.execute(sql`select pg_advisory_xact_lock_shared(hashtext('medunitsa:catalogue'))`);
     const barcodeIndex = await getBarcodeIndex(db, tx);
     const lockedPharmacies = await lockPharmacies(
       tx,

@@ -12,7 +12,7 @@ async function upsertOffers(
   uploadedOffers: UploadedOffer[],
 ): Promise<void> {
   if (uploadedOffers.length === 0) return;
-  // A subquery keeps the lookup on the primary key; a join is planned as a scan of the catalogue.
+  // The pack id is read under the pharmacy's lock, which a catalogue import takes to change it.
   await tx.execute(sql`
     insert into ${offers} (pharmacy_id, city_id, medicine_id, pack_id, on_hand, price_kopecks)
     select ${pharmacy.id}, ${pharmacy.cityId}, uploaded.medicine_id,
