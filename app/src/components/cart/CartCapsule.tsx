@@ -1,3 +1,76 @@
-export function CartCapsule(): null {
-  return null;
+import { listLines, sumGroupTotals } from '@medunitsa/domain/cart/cart';
+import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useOpenCart } from '../../hooks/useOpenCart';
+import { useCartStore } from '../../store/cartStore';
+import {
+  CART_CAPSULE_HEIGHT,
+  gradients,
+  MAX_BAR_FONT_SCALE,
+  palette,
+  shadows,
+  spacing,
+} from '../../theme';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+const TEXT_PROPS = {
+  color: 'textInverse',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_BAR_FONT_SCALE,
+} as const;
+
+export function CartCapsule(): ReactElement | null {
+  const { t } = useTranslation('cart');
+  const openCart = useOpenCart();
+  const groups = useCartStore((cart) => cart.groups);
+  if (groups.length === 0) return null;
+
+  const packCount = listLines(groups).reduce((count, line) => count + line.qty, 0);
+  const total = formatRoubles(sumGroupTotals(groups));
+  const pharmacies = t('inPharmacies', { count: groups.length });
+  const packs = t('packCount', { count: packCount });
+  return (
+    <Touchable
+      aria-label={t('capsuleLabel', { packs, pharmacies, total })}
+      onPress={openCart}
+      style={styles.row}
+    >
+      <View style={[styles.capsule, styles.total]}>
+        <Text variant="header" {...TEXT_PROPS}>
+          {total}
+        </Text>
+        <Text variant="caption" {...TEXT_PROPS}>
+          {pharmacies}
+        </Text>
+      </View>
+      <LinearGradient colors={gradients.cart} style={[styles.capsule, styles.action]}>
+        <Icon name="bag-handle" size={22} color="textInverse" />
+        <View>
+          <Text variant="cardTitle" {...TEXT_PROPS}>
+            {t('title')}
+          </Text>
+          <Text variant="caption" {...TEXT_PROPS}>
+            {t('shortPackCount', { packCount })}
+          </Text>
+        </View>
+      </LinearGradient>
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  capsule: {
+    height: CART_CAPSULE_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    borderRadius: 22,
+    boxShadow: shadows.floating,
+  },
+  total: { flex: 1, justifyContent: 'center', backgroundColor: palette.capsule },
+  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+});

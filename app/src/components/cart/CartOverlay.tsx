@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGutter } from '../../hooks/useGutter';
+import { spacing } from '../../theme';
+import { CartCapsule } from './CartCapsule';
+
+/** Floats the cart at the foot of a stack screen whose content uses `useScrollProps('cart')`. */
+export function CartOverlay(): ReactElement {
+  const insets = useSafeAreaInsets();
+  const sideOffset = useGutter() - spacing.xs;
+  const position = { left: sideOffset, right: sideOffset, bottom: insets.bottom + spacing.md };
+  return (
+    <View style={[styles.overlay, position]}>
+      <CartCapsule />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', pointerEvents: 'box-none' },
+});
