@@ -1,0 +1,26 @@
+import type { Pack, PackDescription } from '@medunitsa/domain/contract/catalogue';
+import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';
+import type { Kopecks } from '@medunitsa/domain/money/kopecks';
+import { calculateUnitPrice } from '@medunitsa/domain/offers/unitPrice';
+import { i18n } from '../../i18n/i18n';
+
+/** Joins the non-empty `parts`, keeping «№» on one line with its number. */
+export function joinPackParts(...parts: string[]): string {
+  return parts.filter(Boolean).join(', ').replaceAll('№ ', '№\u00A0');
+}
+
+/** «таблетки, 500 мг, № 20» */
+export function formatPackDescription({ form, dosage, packLabel }: PackDescription): string {
+  return joinPackParts(form, dosage, packLabel);
+}
+
+export function formatIngredients({ activeIngredients }: Pack): string {
+  return activeIngredients.join(' + ');
+}
+
+/** «4,50 ₽ за шт.». Null when the pack's amount is unknown. */
+export function formatUnitPrice(price: Kopecks, pack: Pack): string | null {
+  const unitPrice = calculateUnitPrice(price, pack);
+  if (unitPrice === null) return null;
+  return i18n.t(`medicine:unitPrice.${pack.unit}`, { price: formatRoubles(unitPrice) });
+}
