@@ -90,5 +90,6 @@ export const orderSchema = z.object({
 });
 export type Order = z.infer<typeof orderSchema>;
 
+export const orderParamsSchema = z.object({ id: uuidSchema });
 export const ordersResponseSchema = z.object({ orders: z.array(orderSchema) });
 export const settlementResponseSchema = z.object({ order: orderSchema.nullable() });

@@ -1,4 +1,7 @@
 import type { RouteDependencies } from '../http/routeDependencies';
 import type { Router } from '../http/router';
+import { registerCounterApiRoutes } from './apiRoutes';
 
-export function registerCounterRoutes(router: Router, dependencies: RouteDependencies): void {}
+export function registerCounterRoutes(router: Router, dependencies: RouteDependencies): void {
+  registerCounterApiRoutes(router, dependencies);
+}

@@ -1,8 +1,7 @@
 import type { PackDescription } from '@medunitsa/domain/contract/catalogue';
 import type { Order, OrderLine } from '@medunitsa/domain/contract/orders';
 import { sumLineTotals } from '@medunitsa/domain/money/kopecks';
-import { desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import { QueryBuilder } from 'drizzle-orm/pg-core';
+import { desc, eq, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { QueryRunner } from '../db/database';
 import { orderHistory, orderLines, orders } from '../db/schema/orders';
 
@@ -23,29 +22,33 @@ export interface OrderSelection {
 
 type LineRow = Omit<OrderLine, keyof PackDescription> & { pack: PackDescription };
 
-const linesQuery = new QueryBuilder()
-  .select({
-    lines: sql`json_agg(json_build_object(
-      'pack', ${orderLines.pack},
-      'medicineId', ${orderLines.medicineId}::text,
-      'manufacturer', ${orderLines.manufacturer},
-      'qty', ${orderLines.qty},
-      'price', ${orderLines.priceKopecks},
-      'isMissing', ${orderLines.isMissing}
-    ) order by ${orderLines.lineIndex})`,
-  })
-  .from(orderLines)
-  .where(eq(orderLines.orderId, orders.id));
+function buildLinesSubquery(queryRunner: QueryRunner): SQLWrapper {
+  return queryRunner
+    .select({
+      lines: sql`json_agg(json_build_object(
+        'pack', ${orderLines.pack},
+        'medicineId', ${orderLines.medicineId}::text,
+        'manufacturer', ${orderLines.manufacturer},
+        'qty', ${orderLines.qty},
+        'price', ${orderLines.priceKopecks},
+        'isMissing', ${orderLines.isMissing}
+      ) order by ${orderLines.lineIndex})`,
+    })
+    .from(orderLines)
+    .where(eq(orderLines.orderId, orders.id));
+}
 
-const historyQuery = new QueryBuilder()
-  .select({
-    history: sql`json_agg(json_build_object(
-      'status', ${orderHistory.status},
-      'changedAt', ${orderHistory.changedAt}
-    ) order by ${orderHistory.entryIndex})`,
-  })
-  .from(orderHistory)
-  .where(eq(orderHistory.orderId, orders.id));
+function buildHistorySubquery(queryRunner: QueryRunner): SQLWrapper {
+  return queryRunner
+    .select({
+      history: sql`json_agg(json_build_object(
+        'status', ${orderHistory.status},
+        'changedAt', ${orderHistory.changedAt}
+      ) order by ${orderHistory.entryIndex})`,
+    })
+    .from(orderHistory)
+    .where(eq(orderHistory.orderId, orders.id));
+}
 
 /** Reads in one statement, so that an order always agrees with its lines and history. */
 export async function selectOrders(
@@ -55,8 +58,8 @@ export async function selectOrders(
   const query = queryRunner
     .select({
       ...getTableColumns(orders),
-      lines: sql<LineRow[]>`${linesQuery}`,
-      history: sql<Order['history']>`${historyQuery}`,
+      lines: sql<LineRow[]>`${buildLinesSubquery(queryRunner)}`,
+      history: sql<Order['history']>`${buildHistorySubquery(queryRunner)}`,
     })
     .from(orders)
     .where(where)
