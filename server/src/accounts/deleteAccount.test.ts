@@ -2,27 +2,20 @@ import { randomUUID } from 'node:crypto';
 import { createList } from '@medunitsa/domain/sync/listEdits';
 import { EMPTY_SYNC_DOCUMENT } from '@medunitsa/domain/sync/syncRecords';
 import { findTablesContaining } from '@medunitsa/test/support/findTablesContaining';
-import {
-  createMedicine,
-  createPharmacy,
-  setStock,
-  signInShopper,
-} from '@medunitsa/test/support/serverFixtures';
+import { createOrderScenario } from '@medunitsa/test/support/orderFixtures';
+import { signInShopper } from '@medunitsa/test/support/serverFixtures';
 import { createChallenge, requestCode } from '@medunitsa/test/support/signInRequests';
-import { useTestServer } from '@medunitsa/test/support/useTestServer';
+import { useOrderServer } from '@medunitsa/test/support/useOrderServer';
 import { beforeEach, expect, test } from 'vitest';
 
-const server = useTestServer();
-let medicine;
-let pharmacy;
+const server = useOrderServer();
+let scenario;
 let shopper;
 let personalData;
 
 beforeEach(async () => {
-  medicine = await createMedicine(server);
-  pharmacy = await createPharmacy(server);
-  await setStock(server, pharmacy, [{ medicine, quantity: 50, priceRoubles: 100 }]);
-  shopper = await signInShopper(server);
+  scenario = await createOrderScenario(server);
+  shopper = scenario.shopper;
   personalData = {
     name: `Имя ${randomUUID()}`,
     phone: shopper.phone.slice(2),
@@ -33,24 +26,13 @@ beforeEach(async () => {
 });
 
 function placeOrder() {
-  return server.sendRequest('POST', '/v1/orders', {
-    token: shopper.token,
-    body: {
-      id: randomUUID(),
-      pharmacyId: pharmacy.id,
-      items: [{ medicineId: medicine.id, qty: 1, price: 100 }],
-      customerName: personalData.name,
-      customerPhone: shopper.phone,
-      comment: personalData.comment,
-    },
-  });
+  return scenario.placeOrder({ customerName: personalData.name, comment: personalData.comment });
 }
 
 async function placeAndAdvanceOrder(statuses) {
   const { body: order } = await placeOrder();
   for (const status of statuses) {
-    const path = `/v1/counter/orders/${order.id}/status`;
-    await server.sendRequest('POST', path, { token: pharmacy.key, body: { status } });
+    expect((await scenario.setStatus(order.id, status)).body.status).toBe(status);
   }
 }
 
@@ -71,7 +53,7 @@ test.each(['name', 'phone', 'comment', 'listName', 'accountId'])(
     await placeAndAdvanceOrder(['confirmed', 'ready']);
     await placeAndAdvanceOrder(['confirmed', 'ready', 'completed']);
     await syncList();
-    server.clock.advanceTime({ seconds: 60 });
+    await scenario.settleOrder(randomUUID());
     await createChallenge(server, shopper.phone);
     expect(await findTablesContaining(server.db, personalData[field])).not.toEqual([]);
 
@@ -82,7 +64,6 @@ test.each(['name', 'phone', 'comment', 'listName', 'accountId'])(
 );
 
 test('a second device gets 401', async () => {
-  server.clock.advanceTime({ seconds: 60 });
   const { token } = await signInShopper(server, shopper.phone);
   expect((await deleteAccount()).status).toBe(204);
   expect((await server.sendRequest('GET', '/v1/account', { token })).status).toBe(401);
@@ -95,6 +76,7 @@ test('another account is not affected', async () => {
 });
 
 test("deletion does not reset the number's limits", async () => {
+  await createChallenge(server, shopper.phone);
   await deleteAccount();
   expect((await requestCode(server, shopper.phone)).status).toBe(429);
 });
@@ -107,7 +89,7 @@ test('orders and syncs concurrent with deletion leave no personal data', async (
     placeOrder(),
     syncList(),
   ]);
-  for (const { status } of responses) expect(status).toBeOneOf([200, 201, 204, 401]);
+  for (const { status } of responses) expect(status).toBeOneOf([200, 204, 401]);
   for (const value of Object.values(personalData)) {
     expect(await findTablesContaining(server.db, value)).toEqual([]);
   }
