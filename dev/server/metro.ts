@@ -3,7 +3,6 @@ import { spawnExpo } from './expoCli';
 import { LOOPBACK_HOST } from './addresses';
 
 const POLL_INTERVAL_MS = 200;
-const PARENT_CHECK_INTERVAL_MS = 1000;
 const START_TIMEOUT_MS = 120_000;
 
 interface MetroOptions {
@@ -20,11 +19,6 @@ export function startMetro({ metroPort, apiPort, servesNetwork }: MetroOptions):
   for (const event of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) {
     process.on(event, () => metro.kill());
   }
-  // npm passes SIGTERM only to its shell, which exits and leaves this process to another parent.
-  const parentPid = process.ppid;
-  setInterval(() => {
-    if (process.ppid !== parentPid) metro.kill();
-  }, PARENT_CHECK_INTERVAL_MS);
   metro.on('exit', (exitCode) => process.exit(exitCode ?? 0));
 }
 
