@@ -53,6 +53,8 @@ export const counterPharmacySchema = z.object({
   cityName: z.string(),
   address: z.string(),
   utcOffsetMinutes: z.int(),
+  /** True when the pharmacy has been taken out of the directory. */
+  isClosed: z.boolean(),
   areOrdersPaused: z.boolean(),
   pricesUpdatedAt: timestampSchema.nullable(),
 });

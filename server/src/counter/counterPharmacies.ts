@@ -28,6 +28,7 @@ export async function listCounterPharmacies(
       cityName: cities.name,
       address: pharmacies.address,
       utcOffsetMinutes: cities.utcOffsetMinutes,
+      isClosed: pharmacies.isClosed,
       areOrdersPaused: pharmacies.areOrdersPaused,
       pricesUpdatedAt: pharmacies.stockUpdatedAt,
     })

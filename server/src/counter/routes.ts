@@ -1,7 +1,20 @@
 import type { RouteDependencies } from '../http/routeDependencies';
 import type { Router } from '../http/router';
 import { registerCounterApiRoutes } from './apiRoutes';
+import { registerAssetRoutes } from './assetRoutes';
+import { registerOrderPageRoutes } from './orderPageRoutes';
+import { registerCounterMiddleware } from './pageMiddleware';
+import { registerPharmacyPageRoutes } from './pharmacyPageRoutes';
+import { registerSessionRoutes } from './sessionRoutes';
+import { registerStockPageRoutes } from './stockPageRoutes';
 
 export function registerCounterRoutes(router: Router, dependencies: RouteDependencies): void {
   registerCounterApiRoutes(router, dependencies);
+
+  registerCounterMiddleware(router);
+  registerAssetRoutes(router);
+  registerSessionRoutes(router, dependencies.db);
+  registerOrderPageRoutes(router, dependencies);
+  registerPharmacyPageRoutes(router, dependencies);
+  registerStockPageRoutes(router, dependencies);
 }

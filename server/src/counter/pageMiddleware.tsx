@@ -1,0 +1,40 @@
+/** @jsxImportSource hono/jsx */
+import { problemSchema } from '@medunitsa/domain/contract/problem';
+import type { MiddlewareHandler } from 'hono';
+import { csrf } from 'hono/csrf';
+import { secureHeaders } from 'hono/secure-headers';
+import type { ContentfulStatusCode } from 'hono/utils/http-status';
+import type { Router } from '../http/router';
+import { ErrorPage } from './views/ErrorPage';
+
+const setSecurityHeaders = secureHeaders({
+  contentSecurityPolicy: {
+    defaultSrc: ["'self'"],
+    objectSrc: ["'none'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+  xFrameOptions: 'DENY',
+  // With the default, `no-referrer`, forms send `Origin: null`, which fails the CSRF check.
+  referrerPolicy: 'same-origin',
+  // The default also covers subdomains, which can belong to other sites.
+  strictTransportSecurity: 'max-age=15552000',
+});
+
+const forbidCaching: MiddlewareHandler = async (c, next) => {
+  await next();
+  c.header('Cache-Control', 'no-store');
+};
+
+/** Replaces the JSON problems of the server's error handlers with a page. */
+const renderProblemPage: MiddlewareHandler = async (c, next) => {
+  await next();
+  if (c.res.headers.get('Content-Type') !== 'application/problem+json') return;
+  const { status, detail } = problemSchema.parse(await c.res.json());
+  c.res = await c.html(<ErrorPage detail={detail} />, status as ContentfulStatusCode);
+};
+
+export function registerCounterMiddleware(router: Router): void {
+  router.use('/counter/*', setSecurityHeaders, forbidCaching, renderProblemPage, csrf());
+}
