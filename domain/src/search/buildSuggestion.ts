@@ -1,17 +1,17 @@
 import type { Suggestion } from '../contract/suggestions';
-import type { Candidate, StockPredicate } from './ranking';
+import type { Candidate } from './ranking';
 import { mapToSourceRanges } from './searchText';
+import type { StockLookup } from './stockLookup';
 
 export function buildSuggestion(
   candidate: Candidate,
-  isCorrected: boolean,
-  isPackInStock: StockPredicate,
+  { isCorrected, stock }: { isCorrected: boolean; stock: StockLookup },
 ): Suggestion {
   const { product, termMatches, qualifierMatch } = candidate;
   const { preferredPacks } = qualifierMatch;
   const matchedIngredients = termMatches.find(({ entry }) => !entry.isName)?.entry.text;
   const leadingPack =
-    preferredPacks.find(({ pack }) => isPackInStock(pack)) ??
+    preferredPacks.find(({ pack }) => stock.isPackInStock(pack)) ??
     preferredPacks.at(0) ??
     product.packs.find(({ ingredients }) => ingredients === matchedIngredients) ??
     product.packs[0];

@@ -11,39 +11,33 @@ export const INNER_WORD_COST = 2;
 
 /** The highest total cost for a word, indexed by its length. Short words resemble too many names. */
 const COST_LIMITS_BY_LENGTH = [0, 0, 0, 1, 3, 4, 5, 5, 6, 7, 8];
-const LETTERS_PER_EDIT = 3;
+const LETTERS_PER_EDIT = 2;
 const MAX_EDIT_COUNT = 4;
 
 const SIMILAR_SOUNDS = 'ао ая еиэ ея ий иы ую бп вф гк гх дт жш зс сц сш шщ чщ ьъ'.split(' ');
-const SILENT_LETTER_CODES = Array.from('ьъй', (letter) => letter.charCodeAt(0));
 
-/** Indexed by letter code; bit N is set when the letter is in `SIMILAR_SOUNDS[N]`. */
-const SOUND_GROUP_MASKS = new Int32Array('я'.charCodeAt(0) + 1);
-SIMILAR_SOUNDS.forEach((letters, groupIndex) => {
-  for (const letter of letters) SOUND_GROUP_MASKS[letter.charCodeAt(0)] |= 1 << groupIndex;
-});
+export const SILENT_LETTER_CODES = listLetterCodes('ьъй');
+
+const SIMILAR_CODES_BY_CODE = new Map<number, number[]>();
+for (const codes of SIMILAR_SOUNDS.map(listLetterCodes)) {
+  for (const code of codes) {
+    const otherCodes = codes.filter((otherCode) => otherCode !== code);
+    SIMILAR_CODES_BY_CODE.set(code, [...getSimilarLetterCodes(code), ...otherCodes]);
+  }
+}
+
+function listLetterCodes(letters: string): number[] {
+  return Array.from(letters, (letter) => letter.charCodeAt(0));
+}
+
+export function getSimilarLetterCodes(letterCode: number): number[] {
+  return SIMILAR_CODES_BY_CODE.get(letterCode) ?? [];
+}
 
 export function getCostLimit(wordLength: number): number {
   return COST_LIMITS_BY_LENGTH[Math.min(wordLength, COST_LIMITS_BY_LENGTH.length - 1)];
 }
 
 export function getEditCountLimit(wordLength: number): number {
-  return Math.min(MAX_EDIT_COUNT, Math.ceil(wordLength / LETTERS_PER_EDIT));
-}
-
-export function getSubstitutionCost(typedCode: number, expectedCode: number): number {
-  const isSimilar = (SOUND_GROUP_MASKS[typedCode] & SOUND_GROUP_MASKS[expectedCode]) !== 0;
-  return isSimilar ? SOUND_COST : WRONG_LETTER_COST;
-}
-
-function isInaudible(letterCode: number, previousCode: number): boolean {
-  return letterCode === previousCode || SILENT_LETTER_CODES.includes(letterCode);
-}
-
-export function getOmissionCost(expectedCode: number, previousCode: number): number {
-  return isInaudible(expectedCode, previousCode) ? SOUND_COST : SLIP_COST;
-}
-
-export function getInsertionCost(typedCode: number, previousCode: number): number {
-  return isInaudible(typedCode, previousCode) ? SOUND_COST : WRONG_LETTER_COST;
+  return Math.min(MAX_EDIT_COUNT, Math.floor(wordLength / LETTERS_PER_EDIT));
 }

@@ -1,15 +1,20 @@
-import { groupItems } from '../catalogue/collections';
-import { matchTerm, type TermMatch } from './matchTerm';
+import { findTermPrefixes, matchEntry, type TermMatch, type TermPrefix } from './matchTerm';
 import type { Term } from './parseQuery';
+import type { PrefixTree } from './prefixTree';
 import { hasMatchingPack } from './qualifiers';
-import type { IndexedProduct, SearchIndex } from './searchIndex';
-import type { SearchText } from './searchText';
-
-export type ProductVisitor = (product: IndexedProduct, termMatches: TermMatch[]) => void;
+import { addProduct, canEnterRanking, type Ranking } from './ranking';
+import type { IndexedProduct, IndexEntry } from './searchIndex';
 
 interface TermLookup {
   term: Term;
-  matchesByText: Map<SearchText, TermMatch[]>;
+  prefixes: TermPrefix[];
+  entryCount: number;
+}
+
+export function lookUpTerm(tree: PrefixTree, term: Term, maxCost: number): TermLookup {
+  const prefixes = findTermPrefixes(tree, term, maxCost);
+  const entryCount = prefixes.reduce((sum, { node }) => sum + node.end - node.start, 0);
+  return { term, prefixes, entryCount };
 }
 
 function compareMatches(left: TermMatch, right: TermMatch): number {
@@ -24,53 +29,79 @@ function isOverlapping(left: TermMatch, right: TermMatch): boolean {
   return left.entry.text === right.entry.text && left.start < right.end && right.start < left.end;
 }
 
-/** Returns undefined when `product` lacks one of the terms. No two terms match the same letters. */
+/** Finds the best match among the product's words that `earlierMatches` have not taken. */
+function findBestMatch(
+  entries: IndexEntry[],
+  product: IndexedProduct,
+  prefixes: TermPrefix[],
+  earlierMatches: TermMatch[],
+): TermMatch | undefined {
+  let bestMatch: TermMatch | undefined;
+  for (const prefix of prefixes) {
+    for (const entryIndex of product.wordEntryIndexes) {
+      if (entryIndex < prefix.node.start || entryIndex >= prefix.node.end) continue;
+      const match = matchEntry(prefix, entries[entryIndex]);
+      if (!match || earlierMatches.some((other) => isOverlapping(match, other))) continue;
+      if (!bestMatch || compareMatches(match, bestMatch) < 0) bestMatch = match;
+    }
+  }
+  return bestMatch;
+}
+
+/** Returns undefined when `product` lacks one of the terms. */
 function matchOtherTerms(
+  entries: IndexEntry[],
   product: IndexedProduct,
   firstMatch: TermMatch,
   lookups: TermLookup[],
 ): TermMatch[] | undefined {
   const termMatches = [firstMatch];
-  for (const { term, matchesByText } of lookups) {
-    let bestMatch: TermMatch | undefined;
-    for (const text of [product.name, ...product.packs.map((pack) => pack.ingredients)]) {
-      for (const match of matchesByText.get(text) ?? []) {
-        if (termMatches.some((other) => isOverlapping(match, other))) continue;
-        if (!bestMatch || compareMatches(match, bestMatch) < 0) bestMatch = match;
-      }
-    }
-    if (bestMatch) termMatches.push(bestMatch);
+  for (const { term, prefixes } of lookups) {
+    const match = findBestMatch(entries, product, prefixes, termMatches);
+    if (match) termMatches.push(match);
     else if (!term.formQualifier || !hasMatchingPack(product, term.formQualifier)) return undefined;
   }
   return termMatches;
 }
 
-/** Calls `visitProduct`, possibly more than once, for each product that has all the `terms`. */
-export function matchProducts(
-  index: SearchIndex,
+function addEntryProducts(
+  ranking: Ranking,
+  entries: IndexEntry[],
+  match: TermMatch,
+  otherLookups: TermLookup[],
+): void {
+  for (const product of match.entry.products) {
+    const termMatches = matchOtherTerms(entries, product, match, otherLookups);
+    if (termMatches) addProduct(ranking, product, termMatches);
+  }
+}
+
+/** Adds to `ranking` the products that have all the `terms`. Several terms need the word tree. */
+export function addMatchingProducts(
+  ranking: Ranking,
+  tree: PrefixTree<IndexEntry>,
   terms: Term[],
   maxCost: number,
-  visitProduct: ProductVisitor,
 ): void {
-  const results: { term: Term; matches: TermMatch[] }[] = [];
-  let rarest: (typeof results)[number] | undefined;
+  const lookups: TermLookup[] = [];
+  let rarest: TermLookup | undefined;
   for (const term of terms) {
-    const result = { term, matches: matchTerm(index, term, maxCost) };
-    results.push(result);
+    const lookup = lookUpTerm(tree, term, maxCost);
+    lookups.push(lookup);
     if (term.formQualifier) continue;
-    if (result.matches.length === 0) return;
-    if (!rarest || result.matches.length < rarest.matches.length) rarest = result;
+    if (lookup.entryCount === 0) return;
+    if (!rarest || lookup.entryCount < rarest.entryCount) rarest = lookup;
   }
-  const lookups = results
-    .filter((result) => result !== rarest)
-    .map(({ term, matches }) => ({
-      term,
-      matchesByText: groupItems(matches, ({ entry }) => entry.text),
-    }));
-  for (const match of rarest?.matches ?? []) {
-    for (const product of match.entry.products) {
-      const termMatches = matchOtherTerms(product, match, lookups);
-      if (termMatches) visitProduct(product, termMatches);
+  const otherLookups = lookups.filter((lookup) => lookup !== rarest);
+  // Names go first: once they fill the ranking, whole ingredients are rejected in one test.
+  for (const isName of [true, false]) {
+    for (const prefix of rarest?.prefixes ?? []) {
+      for (let entryIndex = prefix.node.start; entryIndex < prefix.node.end; entryIndex += 1) {
+        const entry = tree.entries[entryIndex];
+        const match = entry.isName === isName ? matchEntry(prefix, entry) : undefined;
+        if (match && canEnterRanking(ranking, match))
+          addEntryProducts(ranking, tree.entries, match, otherLookups);
+      }
     }
   }
 }

@@ -2,8 +2,16 @@ import type { TextRange } from '../contract/suggestions';
 import { getCostLimit, INNER_WORD_COST, SOUND_COST, UNFINISHED_WORD_COST } from './editCosts';
 import { findPrefixes, type PrefixMatch } from './findPrefixes';
 import type { Term } from './parseQuery';
-import type { IndexEntry, SearchIndex } from './searchIndex';
+import type { PrefixTree } from './prefixTree';
+import type { IndexEntry } from './searchIndex';
 import { isCaseEnding } from './wordEndings';
+
+/** A tree node that one reading of `term` leads to. `matchEntry` decides for each entry under it. */
+export interface TermPrefix extends PrefixMatch {
+  term: Term;
+  readingCost: number;
+  costLimit: number;
+}
 
 /** A term found at one entry. The range is of `entry.text.letters`. */
 export interface TermMatch extends TextRange {
@@ -11,6 +19,20 @@ export interface TermMatch extends TextRange {
   entry: IndexEntry;
   cost: number;
   isWholeWord: boolean;
+}
+
+/** Another case ending matches even when `maxCost` is 0. */
+export function findTermPrefixes(tree: PrefixTree, term: Term, maxCost: number): TermPrefix[] {
+  const prefixes: TermPrefix[] = [];
+  for (const { text, cost: readingCost } of term.readings) {
+    // Text with digits is never corrected: another number is another medicine.
+    const maxEditCost = /\d/.test(text) ? 0 : Math.min(maxCost, getCostLimit(text.length));
+    const costLimit = Math.max(maxEditCost, SOUND_COST);
+    for (const { node, editCost, isStem } of findPrefixes(tree, text, maxEditCost)) {
+      prefixes.push({ node, editCost, isStem, term, readingCost, costLimit });
+    }
+  }
+  return prefixes;
 }
 
 /** Counts the letters between the first `length` letters of `entry.key` and the end of a word. */
@@ -21,48 +43,24 @@ function countLettersToWordEnd(entry: IndexEntry, length: number): number {
   return (nextWord?.offset ?? entry.text.letters.length) - end;
 }
 
-function matchEntry(
-  term: Term,
-  entry: IndexEntry,
-  prefix: PrefixMatch,
-  readingCost: number,
-  costLimit: number,
-): TermMatch | undefined {
-  const length = prefix.node.depth;
-  const remainingLength = countLettersToWordEnd(entry, length);
-  const isWholeWord = prefix.isStem || remainingLength === 0;
-  let cost = prefix.editCost;
-  if (prefix.isStem) {
-    if (!isCaseEnding(entry.key.slice(length, length + remainingLength))) return undefined;
-    cost += SOUND_COST;
-  } else if (cost > 0 && !isWholeWord) {
-    cost += UNFINISHED_WORD_COST;
-  }
-  if (prefix.editCost > 0 && entry.offset > 0) cost += INNER_WORD_COST;
-  if (cost > costLimit) return undefined;
+export function matchEntry(prefix: TermPrefix, entry: IndexEntry): TermMatch | undefined {
+  const { term, node, editCost, isStem } = prefix;
+  const remainingLength = countLettersToWordEnd(entry, node.depth);
+  const isWholeWord = isStem || remainingLength === 0;
+  let cost = editCost;
+  if (isStem) cost += SOUND_COST;
+  if (editCost > 0 && !isWholeWord) cost += UNFINISHED_WORD_COST;
+  if (editCost > 0 && entry.offset > 0) cost += INNER_WORD_COST;
+  if (cost > prefix.costLimit) return undefined;
+  if (isStem && !isCaseEnding(entry.key, node.depth, node.depth + remainingLength))
+    return undefined;
+  const start = entry.offset;
   return {
     term,
     entry,
-    start: entry.offset,
-    end: entry.offset + length,
-    cost: cost + readingCost,
+    start,
+    end: start + node.depth,
+    cost: cost + prefix.readingCost,
     isWholeWord,
   };
-}
-
-/** An entry can appear more than once in the result. Case endings match even when `maxCost` is 0. */
-export function matchTerm(index: SearchIndex, term: Term, maxCost: number): TermMatch[] {
-  const matches: TermMatch[] = [];
-  for (const reading of term.readings) {
-    // Digits earn no corrections: another number is another medicine.
-    const maxEditCost = Math.min(maxCost, getCostLimit(reading.text.replace(/\d/g, '').length));
-    const costLimit = Math.max(maxEditCost, SOUND_COST);
-    for (const prefix of findPrefixes(index.tree, reading.text, maxEditCost)) {
-      for (let entryIndex = prefix.node.start; entryIndex < prefix.node.end; entryIndex += 1) {
-        const match = matchEntry(term, index.entries[entryIndex], prefix, reading.cost, costLimit);
-        if (match) matches.push(match);
-      }
-    }
-  }
-  return matches;
 }

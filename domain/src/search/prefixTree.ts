@@ -1,42 +1,67 @@
-/** The keys at indexes `start` to `end` (exclusive) share their first `depth` letters. */
+/** The entries at indexes `start` to `end` (exclusive) share the first `depth` letters of their keys. */
 export interface PrefixNode {
   /** The UTF-16 code of the last shared letter. */
   letterCode: number;
   depth: number;
   start: number;
   end: number;
+  /** A Bloom filter of the children's letters, which rejects most lookups without reading them. */
+  childLetterMask: number;
   children: PrefixNode[] | undefined;
 }
 
-/** A trie over sorted keys. Nodes are created on first use: most of a full trie is never visited. */
-export interface PrefixTree {
-  sortedKeys: string[];
+/** A trie over sorted entries. Nodes are created on first use: most of a full trie is never visited. */
+export interface PrefixTree<Entry extends { key: string } = { key: string }> {
+  entries: Entry[];
   root: PrefixNode;
 }
 
-export function createPrefixTree(sortedKeys: string[]): PrefixTree {
-  const root = { letterCode: 0, depth: 0, start: 0, end: sortedKeys.length, children: undefined };
-  return { sortedKeys, root };
+export function compareByCodeUnits(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
 }
 
-function createChildren(sortedKeys: string[], parent: PrefixNode): PrefixNode[] {
+function getLetterBit(letterCode: number): number {
+  return 1 << (letterCode % 32);
+}
+
+function createNode(
+  entries: PrefixTree['entries'],
+  depth: number,
+  start: number,
+  end: number,
+): PrefixNode {
+  let childLetterMask = 0;
+  for (const { key } of entries.slice(start, end)) {
+    if (key.length > depth) childLetterMask |= getLetterBit(key.charCodeAt(depth));
+  }
+  const letterCode = depth === 0 ? 0 : entries[start].key.charCodeAt(depth - 1);
+  return { letterCode, depth, start, end, childLetterMask, children: undefined };
+}
+
+function createChildren({ entries }: PrefixTree, parent: PrefixNode): PrefixNode[] {
   const children: PrefixNode[] = [];
-  const depth = parent.depth + 1;
-  let child: PrefixNode | undefined;
-  for (let index = parent.start; index < parent.end; index += 1) {
-    if (sortedKeys[index].length < depth) continue;
-    const letterCode = sortedKeys[index].charCodeAt(parent.depth);
-    if (child?.letterCode !== letterCode) {
-      child = { letterCode, depth, start: index, end: index, children: undefined };
-      children.push(child);
-    }
-    child.end = index + 1;
+  let start = parent.start;
+  for (let end = start + 1; end <= parent.end; end += 1) {
+    const letter = entries[start].key.charAt(parent.depth);
+    if (end < parent.end && entries[end].key.charAt(parent.depth) === letter) continue;
+    if (letter !== '') children.push(createNode(entries, parent.depth + 1, start, end));
+    start = end;
   }
   return children;
 }
 
+export function createPrefixTree<Entry extends { key: string }>(
+  unsortedEntries: Entry[],
+): PrefixTree<Entry> {
+  const entries = [...unsortedEntries].sort((left, right) =>
+    compareByCodeUnits(left.key, right.key),
+  );
+  return { entries, root: createNode(entries, 0, 0, entries.length) };
+}
+
 export function getChildren(tree: PrefixTree, node: PrefixNode): PrefixNode[] {
-  node.children ??= createChildren(tree.sortedKeys, node);
+  node.children ??= createChildren(tree, node);
   return node.children;
 }
 
@@ -45,5 +70,6 @@ export function findChild(
   node: PrefixNode,
   letterCode: number,
 ): PrefixNode | undefined {
+  if ((node.childLetterMask & getLetterBit(letterCode)) === 0) return undefined;
   return getChildren(tree, node).find((child) => child.letterCode === letterCode);
 }

@@ -15,6 +15,8 @@ export interface QualifierMatch {
   unmatchedCount: number;
 }
 
+const EMPTY_MATCH: QualifierMatch = { preferredPacks: [], nameRanges: [], unmatchedCount: 0 };
+
 const INJECTION_PREFIXES = ['инъекц', 'внутримыш', 'внутривен', 'подкожн'];
 
 /** Stems that shoppers use and catalogues do not, with the prefixes of the catalogue's words. */
@@ -61,6 +63,7 @@ export function matchQualifiers(
   { name, packs }: IndexedProduct,
   qualifiers: Qualifier[],
 ): QualifierMatch {
+  if (qualifiers.length === 0) return EMPTY_MATCH;
   const match: QualifierMatch = { preferredPacks: [], nameRanges: [], unmatchedCount: 0 };
   for (const qualifier of qualifiers) {
     const word = name.words.find(({ offset }) =>

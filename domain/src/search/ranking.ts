@@ -1,11 +1,11 @@
 import { getSpellingKey } from '../catalogue/spelling';
-import type { Pack } from '../contract/catalogue';
 import type { TermMatch } from './matchTerm';
 import type { ParsedQuery } from './parseQuery';
 import { matchQualifiers, type QualifierMatch } from './qualifiers';
 import type { IndexedProduct } from './searchIndex';
+import { isProductInStock, type StockLookup } from './stockLookup';
 
-const MAX_SUGGESTION_COUNT = 10;
+export const MAX_SUGGESTION_COUNT = 10;
 
 /** Where the terms were found. Lower is better. */
 const TIERS = {
@@ -19,8 +19,6 @@ const TIERS = {
   ingredientWords: 7,
 };
 
-export type StockPredicate = (pack: Pack) => boolean;
-
 export interface Candidate {
   product: IndexedProduct;
   termMatches: TermMatch[];
@@ -32,24 +30,34 @@ export interface Candidate {
   isInStock: boolean;
 }
 
+export interface Ranking {
+  query: ParsedQuery;
+  stock: StockLookup;
+  /** The best candidates so far, in order, one per product. */
+  candidates: Candidate[];
+}
+
 function getTier(termMatches: TermMatch[], isComplete: boolean, query: ParsedQuery): number {
   const isWholeWords = termMatches.every((match) => match.isWholeWord);
   if (!termMatches.every((match) => match.entry.isName)) {
     return isWholeWords ? TIERS.wholeIngredientWords : TIERS.ingredientWords;
   }
   if (!termMatches.some((match) => match.start === 0)) return TIERS.innerWords;
-  const { term, entry } = termMatches[0];
+  const { term, entry, cost } = termMatches[0];
   if (term !== query.joinedTerm)
     return isWholeWords ? TIERS.wholeWordsWithFirst : TIERS.wordsWithFirst;
-  if (isComplete && getSpellingKey(entry.text.source) === getSpellingKey(query.foldedText))
-    return TIERS.exactName;
+  const isExactName =
+    isComplete &&
+    cost === 0 &&
+    getSpellingKey(entry.text.source) === getSpellingKey(query.foldedText);
+  if (isExactName) return TIERS.exactName;
   return isWholeWords ? TIERS.wholeWordPrefix : TIERS.prefix;
 }
 
-export function createCandidate(
+function createCandidate(
   product: IndexedProduct,
   termMatches: TermMatch[],
-  query: ParsedQuery,
+  { query, stock }: Ranking,
 ): Candidate {
   let cost = 0;
   let matchedLength = 0;
@@ -61,7 +69,15 @@ export function createCandidate(
   const isComplete = isWholeWord && matchedLength >= entry.text.letters.length;
   const tier = getTier(termMatches, isComplete, query);
   const qualifierMatch = matchQualifiers(product, query.qualifiers);
-  return { product, termMatches, qualifierMatch, cost, tier, isComplete, isInStock: true };
+  return {
+    product,
+    termMatches,
+    qualifierMatch,
+    cost,
+    tier,
+    isComplete,
+    isInStock: isProductInStock(stock, product),
+  };
 }
 
 function compareCandidates(left: Candidate, right: Candidate): number {
@@ -76,23 +92,41 @@ function compareCandidates(left: Candidate, right: Candidate): number {
   );
 }
 
-/** Inserts `candidate` into `ranking`, which keeps the best candidates in order, one per product. */
-export function insertCandidate(
-  ranking: Candidate[],
-  candidate: Candidate,
-  isPackInStock: StockPredicate,
-): void {
-  // Stock is looked up only for a candidate that would enter the ranking if it were stocked.
-  const lastCandidate = ranking.at(MAX_SUGGESTION_COUNT - 1);
-  if (lastCandidate && compareCandidates(candidate, lastCandidate) >= 0) return;
-  candidate.isInStock = candidate.product.packs.some(({ pack }) => isPackInStock(pack));
+/** Returns undefined while the ranking has room. */
+function getLastCandidate({ candidates }: Ranking): Candidate | undefined {
+  return candidates.length < MAX_SUGGESTION_COUNT
+    ? undefined
+    : candidates[MAX_SUGGESTION_COUNT - 1];
+}
 
-  const duplicateIndex = ranking.findIndex(({ product }) => product === candidate.product);
-  if (duplicateIndex >= 0) {
-    if (compareCandidates(candidate, ranking[duplicateIndex]) >= 0) return;
-    ranking.splice(duplicateIndex, 1);
+export function isFullWithoutGuesses(ranking: Ranking): boolean {
+  return getLastCandidate(ranking)?.cost === 0;
+}
+
+/** A cheap test that is false only when no candidate with `match` can outrank the last one. */
+export function canEnterRanking(ranking: Ranking, match: TermMatch): boolean {
+  const lastCandidate = getLastCandidate(ranking);
+  if (!lastCandidate) return true;
+  if (match.cost !== lastCandidate.cost) return match.cost < lastCandidate.cost;
+  return match.entry.isName || lastCandidate.tier >= TIERS.wholeIngredientWords;
+}
+
+export function addProduct(
+  ranking: Ranking,
+  product: IndexedProduct,
+  termMatches: TermMatch[],
+): void {
+  const { candidates } = ranking;
+  const candidate = createCandidate(product, termMatches, ranking);
+  const lastCandidate = getLastCandidate(ranking);
+  if (lastCandidate && compareCandidates(candidate, lastCandidate) >= 0) return;
+
+  // The candidate replaces its product's earlier one, or else the last, and then moves up.
+  let index = candidates.findIndex((other) => other.product === product);
+  if (index < 0) index = Math.min(candidates.length, MAX_SUGGESTION_COUNT - 1);
+  else if (compareCandidates(candidate, candidates[index]) >= 0) return;
+  for (; index > 0 && compareCandidates(candidate, candidates[index - 1]) < 0; index -= 1) {
+    candidates[index] = candidates[index - 1];
   }
-  const nextIndex = ranking.findIndex((other) => compareCandidates(candidate, other) < 0);
-  ranking.splice(nextIndex >= 0 ? nextIndex : ranking.length, 0, candidate);
-  if (ranking.length > MAX_SUGGESTION_COUNT) ranking.pop();
+  candidates[index] = candidate;
 }

@@ -2,7 +2,7 @@ import { compareMedicineIds } from '../catalogue/buildPacks';
 import { replaceHomoglyphs } from '../catalogue/spelling';
 import type { Pack } from '../contract/catalogue';
 import { hasLatinLetters, replaceLatinBySound } from './latinSpelling';
-import { createPrefixTree, type PrefixTree } from './prefixTree';
+import { compareByCodeUnits, createPrefixTree, type PrefixTree } from './prefixTree';
 import { listPackQuantityKeys } from './quantityKeys';
 import { createSearchText, foldCase, splitWords, type SearchText } from './searchText';
 
@@ -20,6 +20,8 @@ export interface IndexedProduct {
   packs: IndexedPack[];
   /** The last tie-break: shorter names first, then alphabetical order. */
   sortOrder: number;
+  /** The indexes in `SearchIndex.wordTree.entries` of its name's and ingredients' words. */
+  wordEntryIndexes: number[];
 }
 
 /** One word of a trade name or of a list of ingredients. */
@@ -35,11 +37,13 @@ export interface IndexEntry {
 }
 
 export interface SearchIndex {
-  /** Parallel to `tree.sortedKeys`. */
-  entries: IndexEntry[];
-  tree: PrefixTree;
+  /** Every word of every trade name and list of ingredients. */
+  wordTree: PrefixTree<IndexEntry>;
+  /** The first word of every trade name. */
+  nameTree: PrefixTree<IndexEntry>;
   /** Every prefix of every word of the catalogue's dosage forms. */
   formPrefixes: Set<string>;
+  productCount: number;
 }
 
 function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
@@ -51,22 +55,18 @@ function memoize<Result>(compute: (text: string) => Result): (text: string) => R
   };
 }
 
-function compareByCodeUnits(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
+function countMedicines(packs: IndexedPack[], ingredients: SearchText): number {
+  return packs.reduce(
+    (sum, other) => sum + (other.ingredients === ingredients ? other.pack.makers.length : 0),
+    0,
+  );
 }
 
 function sortPacks(packs: IndexedPack[]): IndexedPack[] {
-  const countMedicines = ({ ingredients }: IndexedPack): number =>
-    packs.reduce(
-      (sum, other) => sum + (other.ingredients === ingredients ? other.pack.makers.length : 0),
-      0,
-    );
-  const isConcentration = ({ pack }: IndexedPack): boolean => pack.dosage.includes('/');
   return [...packs].sort(
     (left, right) =>
-      countMedicines(right) - countMedicines(left) ||
-      Number(isConcentration(left)) - Number(isConcentration(right)) ||
+      countMedicines(packs, right.ingredients) - countMedicines(packs, left.ingredients) ||
+      Number(left.pack.dosage.includes('/')) - Number(right.pack.dosage.includes('/')) ||
       compareMedicineIds(left.pack.medicineId, right.pack.medicineId),
   );
 }
@@ -94,6 +94,7 @@ function createProducts(packGroups: Pack[][]): IndexedProduct[] {
       name,
       packs: sortPacks(packs.map(indexPack)),
       sortOrder,
+      wordEntryIndexes: [],
     }));
 }
 
@@ -129,22 +130,29 @@ function createEntries(text: SearchText, products: IndexedProduct[]): IndexEntry
   );
 }
 
+function listFormPrefixes(products: IndexedProduct[]): string[] {
+  const packs = products.flatMap((product) => product.packs);
+  const formWords = new Set(packs.flatMap((pack) => pack.formWords));
+  return [...formWords].flatMap((word) => Array.from(word, (_, index) => word.slice(0, index + 1)));
+}
+
 /** Each of `packGroups` holds all the packs of one product, and at least one. */
 export function createSearchIndex(packGroups: Pack[][]): SearchIndex {
   const products = createProducts(packGroups);
-  const entries = [
-    ...products.flatMap((product) => createEntries(product.name, [product])),
-    ...Array.from(groupByIngredients(products)).flatMap(([text, group]) =>
-      createEntries(text, group),
+  const nameEntries = products.flatMap((product) => createEntries(product.name, [product]));
+  const ingredientEntries = [...groupByIngredients(products)].flatMap(([text, group]) =>
+    createEntries(text, group),
+  );
+  const wordTree = createPrefixTree([...nameEntries, ...ingredientEntries]);
+  wordTree.entries.forEach((entry, entryIndex) => {
+    for (const product of entry.products) product.wordEntryIndexes.push(entryIndex);
+  });
+  return {
+    wordTree,
+    nameTree: createPrefixTree(
+      wordTree.entries.filter((entry) => entry.isName && entry.offset === 0),
     ),
-  ].sort((left, right) => compareByCodeUnits(left.key, right.key));
-
-  const formPrefixes = new Set<string>();
-  for (const word of new Set(
-    products.flatMap(({ packs }) => packs.flatMap((pack) => pack.formWords)),
-  )) {
-    for (let length = 1; length <= word.length; length += 1)
-      formPrefixes.add(word.slice(0, length));
-  }
-  return { entries, formPrefixes, tree: createPrefixTree(entries.map((entry) => entry.key)) };
+    formPrefixes: new Set(listFormPrefixes(products)),
+    productCount: products.length,
+  };
 }

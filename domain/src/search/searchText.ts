@@ -38,6 +38,7 @@ export function createSearchText(source: string): SearchText {
 
 /** Maps ranges of `text.letters` that begin at a word to sorted, disjoint ranges of `text.source`. */
 export function mapToSourceRanges(text: SearchText, letterRanges: TextRange[]): TextRange[] {
+  if (letterRanges.length === 0) return [];
   const sourceRanges: TextRange[] = [];
   for (const word of text.words) {
     let matchedLength = 0;

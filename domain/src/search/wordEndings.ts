@@ -10,9 +10,10 @@ const ENDINGS = new Set([
 ]);
 const MAX_ENDING_LENGTH = Math.max(...Array.from(ENDINGS, (ending) => ending.length));
 
-/** The empty string counts: it is the ending of «нурофен». */
-export function isCaseEnding(text: string): boolean {
-  return text === '' || ENDINGS.has(text);
+/** Tests `text.slice(start, end)`. An empty slice counts: it is the ending of «нурофен». */
+export function isCaseEnding(text: string, start: number, end: number): boolean {
+  if (end - start > MAX_ENDING_LENGTH) return false;
+  return start === end || ENDINGS.has(text.slice(start, end));
 }
 
 export function removeCaseEnding(word: string): string {

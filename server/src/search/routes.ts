@@ -5,9 +5,11 @@ import {
 } from '@medunitsa/domain/contract/suggestions';
 import { describeJsonResponses } from '../http/openApi';
 import type { RouteDependencies } from '../http/routeDependencies';
-import type { Router } from '../http/router';
+import { createValidationError, type Router } from '../http/router';
 import { cityParamsSchema } from '../regions/cityLookup';
 import { createSuggestionFinder } from './suggestionFinder';
+
+const requestSchema = cityParamsSchema.extend(suggestionsQuerySchema.shape);
 
 const suggestionsRoute = createRoute({
   method: 'get',
@@ -19,11 +21,12 @@ const suggestionsRoute = createRoute({
 
 export function registerSearchRoutes(router: Router, dependencies: RouteDependencies): void {
   const findCitySuggestions = createSuggestionFinder(dependencies);
-  router.openapi(suggestionsRoute, async (c) => {
-    const suggestions = await findCitySuggestions(
-      c.req.valid('param').city,
-      c.req.valid('query').q,
-    );
-    return c.json({ suggestions }, 200);
+  // This route runs on every keystroke, and the validator middleware of `router.openapi` costs
+  // about as much as a search. The route is therefore documented and validated separately.
+  router.openAPIRegistry.registerPath(suggestionsRoute);
+  router.get(suggestionsRoute.getRoutingPath(), async (c) => {
+    const request = requestSchema.safeParse({ city: c.req.param('city'), q: c.req.query('q') });
+    if (!request.success) throw createValidationError(request.error);
+    return c.json({ suggestions: await findCitySuggestions(request.data.city, request.data.q) });
   });
 }

@@ -1,8 +1,8 @@
 import { groupItems } from '@medunitsa/domain/catalogue/collections';
-import type { Pack } from '@medunitsa/domain/contract/catalogue';
 import type { Suggestion } from '@medunitsa/domain/contract/suggestions';
-import { findSuggestions } from '@medunitsa/domain/search/findSuggestions';
 import { createSearchIndex, type SearchIndex } from '@medunitsa/domain/search/searchIndex';
+import { searchProducts } from '@medunitsa/domain/search/searchProducts';
+import { createStockLookup, type StockLookup } from '@medunitsa/domain/search/stockLookup';
 import type { Catalogue } from '../catalogue/loadCatalogue';
 import type { RouteDependencies } from '../http/routeDependencies';
 import { createCityStockCache } from './cityStockCache';
@@ -10,7 +10,8 @@ import { createCityStockCache } from './cityStockCache';
 interface IndexedCatalogue {
   catalogue: Catalogue;
   searchIndex: SearchIndex;
-  packIdsByPack: Map<Pack, number>;
+  /** Keyed by a city's current set of stocked pack ids. */
+  stockLookups: WeakMap<Set<number>, StockLookup>;
 }
 
 type SuggestionFinder = (cityExternalId: string, queryText: string) => Promise<Suggestion[]>;
@@ -21,8 +22,22 @@ function indexCatalogue(catalogue: Catalogue): IndexedCatalogue {
   return {
     catalogue,
     searchIndex: createSearchIndex(packGroups),
-    packIdsByPack: new Map(catalogue.entries.map(({ pack, packId }) => [pack, packId])),
+    stockLookups: new WeakMap(),
   };
+}
+
+function getStockLookup(
+  { catalogue, searchIndex, stockLookups }: IndexedCatalogue,
+  stockedPackIds: Set<number>,
+): StockLookup {
+  const existingLookup = stockLookups.get(stockedPackIds);
+  if (existingLookup) return existingLookup;
+  const lookup = createStockLookup(searchIndex, ({ medicineId }) => {
+    const entry = catalogue.entriesByMedicineId.get(medicineId);
+    return entry !== undefined && stockedPackIds.has(entry.packId);
+  });
+  stockLookups.set(stockedPackIds, lookup);
+  return lookup;
 }
 
 export function createSuggestionFinder(dependencies: RouteDependencies): SuggestionFinder {
@@ -35,10 +50,6 @@ export function createSuggestionFinder(dependencies: RouteDependencies): Suggest
     const stockedPackIds = await cityStockCache.getStockedPackIds(cityId);
     const catalogue = await catalogueCache.getCatalogue();
     if (indexed?.catalogue !== catalogue) indexed = indexCatalogue(catalogue);
-    const { searchIndex, packIdsByPack } = indexed;
-    return findSuggestions(searchIndex, queryText, (pack) => {
-      const packId = packIdsByPack.get(pack);
-      return packId !== undefined && stockedPackIds.has(packId);
-    });
+    return searchProducts(indexed.searchIndex, queryText, getStockLookup(indexed, stockedPackIds));
   };
 }
