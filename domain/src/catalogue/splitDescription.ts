@@ -16,6 +16,9 @@ const LEADING_STRENGTH_PATTERN = new RegExp(
   String.raw`^(?:(?:${COMPONENT_SOURCE}|${NUMBER_SOURCE}) ?\+ ?)*${COMPONENT_SOURCE}`,
   'i',
 );
+const PHRASE_END_PATTERN = /,| ?№|- | -/;
+const LEADING_AMOUNT_PATTERN =
+  /^[\d.]+ ?(?:$|таб|капс|амп|флак|пакет|блистер|(?:мл|л|кг|доз[аы]?|шт[а-я]*)(?![а-я/]))/i;
 const GRAMS_PATTERN = new RegExp(`^${NUMBER_SOURCE} ?г$`, 'i');
 /** A volume or a count of doses in place of a strength, or a measure in brackets after one. */
 const CONTENTS_PATTERN = new RegExp(
@@ -34,10 +37,24 @@ function isNetMassOfForm(text: string, form: string): boolean {
   return GRAMS_PATTERN.test(text) && !isCountableForm(form) && !isInjectableForm(form);
 }
 
+/** A strength in an unknown notation («220-450 МЕ», «100 ИР») is taken whole, so that none merge. */
+function findLeadingStrength(text: string): string {
+  const [phrase] = text.split(PHRASE_END_PATTERN);
+  const knownStrength = LEADING_STRENGTH_PATTERN.exec(phrase)?.[0];
+  if (knownStrength === undefined) {
+    return /^\d/.test(phrase) && !LEADING_AMOUNT_PATTERN.test(phrase) ? phrase : '';
+  }
+  const continuesAfterMatch = /^ ?(?:[+/=]|и \d)/.test(phrase.slice(knownStrength.length));
+  return continuesAfterMatch ? phrase : knownStrength;
+}
+
 function splitLeadingStrength(text: string, form: string): Omit<Description, 'form'> {
-  const dosage = LEADING_STRENGTH_PATTERN.exec(text)?.[0] ?? '';
-  if (isNetMassOfForm(dosage, form)) return { dosage: '', packText: text };
-  return { dosage, packText: text.slice(dosage.length) };
+  const dosage = findLeadingStrength(text);
+  const packText = text.slice(dosage.length);
+  // In «3 г, 3.76 г» the first mass is the strength.
+  const isFollowedByMass = /^, [\d.]+ ?г(?![а-я])/.test(packText);
+  if (isNetMassOfForm(dosage, form) && !isFollowedByMass) return { dosage: '', packText: text };
+  return { dosage, packText };
 }
 
 /** Joins two parts of one text that was cut at a decimal comma, a «+», a «/» or between phrases. */

@@ -16,26 +16,24 @@ export const listSearchRequestSchema = z.object({
   items: listItemsSchema.min(1, 'В списке нет ни одного лекарства'),
 });
 
-/** Offers as parallel arrays, which are several times smaller than objects. */
+/** Parallel arrays, which are several times smaller than objects. */
+const offerColumnsSchema = z.object({
+  /** Indexes into `pharmacyIds`. */
+  pharmacyIndexes: z.array(z.number()),
+  /** Indexes into the makers of all items, concatenated in order. */
+  makerIndexes: z.array(z.number()),
+  pricesInRoubles: z.array(z.number()),
+  quantities: z.array(z.number()),
+});
+
 export const listSearchResponseSchema = z.object({
   directoryVersion: z.int(),
   pharmacyIds: z.array(z.string()),
   /** Parallel to `pharmacyIds`. */
   pharmacyUpdatedAt: z.array(timestampSchema),
+  offers: offerColumnsSchema,
   /** One entry for each distinct pack, in request order; lines of one pack are summed. */
-  items: z.array(
-    z.object({
-      medicineId: medicineIdSchema,
-      qty: z.int(),
-      pack: packSchema,
-      /** Indexes into `pharmacyIds`. */
-      pharmacyIndexes: z.array(z.number()),
-      /** Indexes into `pack.makers`. */
-      makerIndexes: z.array(z.number()),
-      pricesInRoubles: z.array(z.number()),
-      quantities: z.array(z.number()),
-    }),
-  ),
+  items: z.array(z.object({ medicineId: medicineIdSchema, qty: z.int(), pack: packSchema })),
 });
 export type ListSearchResponse = z.infer<typeof listSearchResponseSchema>;
 
@@ -51,19 +49,20 @@ export interface ListOffers {
 }
 
 export function decodeListOffers(response: ListSearchResponse): ListOffers {
-  return {
-    directoryVersion: response.directoryVersion,
-    items: response.items.map((item) => ({
-      medicineId: item.medicineId,
-      qty: item.qty,
-      pack: item.pack,
-      offers: item.pharmacyIndexes.map((pharmacyIndex, offerIndex) => ({
-        pharmacyId: response.pharmacyIds[pharmacyIndex],
-        medicineId: item.pack.makers[item.makerIndexes[offerIndex]].medicineId,
-        price: convertToKopecks(item.pricesInRoubles[offerIndex]),
-        quantity: item.quantities[offerIndex],
-        updatedAt: response.pharmacyUpdatedAt[pharmacyIndex],
-      })),
-    })),
-  };
+  const items = response.items.map((item): ListItemOffers => ({ ...item, offers: [] }));
+  const makers = items.flatMap((item) =>
+    item.pack.makers.map(({ medicineId }) => ({ medicineId, item })),
+  );
+  const { pharmacyIndexes, makerIndexes, pricesInRoubles, quantities } = response.offers;
+  pharmacyIndexes.forEach((pharmacyIndex, offerIndex) => {
+    const { medicineId, item } = makers[makerIndexes[offerIndex]];
+    item.offers.push({
+      pharmacyId: response.pharmacyIds[pharmacyIndex],
+      medicineId,
+      price: convertToKopecks(pricesInRoubles[offerIndex]),
+      quantity: quantities[offerIndex],
+      updatedAt: response.pharmacyUpdatedAt[pharmacyIndex],
+    });
+  });
+  return { directoryVersion: response.directoryVersion, items };
 }

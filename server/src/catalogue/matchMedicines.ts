@@ -1,9 +1,10 @@
 import { normaliseBarcode } from '@medunitsa/domain/catalogue/barcode';
 import type { CatalogueRow } from '@medunitsa/domain/catalogue/catalogueRow';
 import { groupItems } from '@medunitsa/domain/catalogue/collections';
-import { parseIngredients } from '@medunitsa/domain/catalogue/ingredients';
+import { getIngredientKey, parseIngredients } from '@medunitsa/domain/catalogue/ingredients';
 import { normaliseRow } from '@medunitsa/domain/catalogue/normaliseRow';
 import { getSpellingKey } from '@medunitsa/domain/catalogue/spelling';
+import { getProductKey } from '@medunitsa/domain/catalogue/tradeName';
 
 export interface StoredMedicine {
   id: number;
@@ -105,13 +106,19 @@ export function matchMedicines(
     ...findAmbiguousBarcodes(storedMedicines),
     ...findAmbiguousBarcodes(importedMedicines),
   ]);
-  const getUniqueBarcode: MatchKeyGetter = ({ row: { barcode } }) =>
-    barcode !== null && !ambiguousBarcodes.has(barcode) ? barcode : null;
+  const hasUniqueBarcode = ({ barcode }: CatalogueRow): boolean =>
+    barcode !== null && !ambiguousBarcodes.has(barcode);
+  const matchByBarcodeAndKey = (getKey: (row: CatalogueRow) => string): void =>
+    matchByKey(({ row }) => (hasUniqueBarcode(row) ? `${row.barcode}|${getKey(row)}` : null));
 
   matchByKey(getIdentityKey);
-  // The text was corrected.
-  matchByKey(getUniqueBarcode);
+  // The text was corrected. With both another name and other ingredients, a row is a different drug.
+  matchByBarcodeAndKey((row) => getProductKey(row.tradeName));
+  matchByBarcodeAndKey((row) => getIngredientKey(parseIngredients(row.activeIngredients)));
   // A missing or ambiguous barcode was corrected.
-  matchByKey((medicine) => (getUniqueBarcode(medicine) ? null : getTextKey(medicine)), getTextKey);
+  matchByKey(
+    (medicine) => (hasUniqueBarcode(medicine.row) ? null : getTextKey(medicine)),
+    getTextKey,
+  );
   return importedMedicines;
 }

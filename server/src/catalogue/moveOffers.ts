@@ -2,17 +2,13 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { medicines } from '../db/schema/catalogue';
 import { offers } from '../db/schema/offers';
-import { pharmacies } from '../db/schema/pharmacies';
+import { lockPharmacies } from '../pharmacies/lockPharmacy';
 
 /** Copies the new pack id of each medicine in `medicineIds` to its offers. */
 export async function moveOffers(tx: Transaction, medicineIds: number[]): Promise<void> {
   if (medicineIds.length === 0) return;
-  // The lock of `lockPharmacy`, on every pharmacy: any upload could be adding an offer with the old pack id.
-  await tx
-    .select({ id: pharmacies.id })
-    .from(pharmacies)
-    .orderBy(pharmacies.id)
-    .for('no key update');
+  // Any pharmacy's upload could be adding an offer with the old pack id.
+  await lockPharmacies(tx, sql`true`);
   await tx
     .update(offers)
     .set({ packId: sql`${medicines.packId}` })

@@ -91,7 +91,7 @@ export async function readCatalogueFile(
 ): Promise<{ rows: CatalogueRow[]; skippedRows: SkippedRow[] }> {
   const table = await readTable(file, CATALOGUE_COLUMNS);
   const rows: CatalogueRow[] = [];
-  const skippedRows = [...table.skippedRows];
+  const skippedRows: SkippedRow[] = [...table.skippedRows];
   for (const { lineNumber, cells } of table.rows) {
     try {
       rows.push(readRow(cells));

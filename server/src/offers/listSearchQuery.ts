@@ -1,30 +1,27 @@
 import { mergeListItems } from '@medunitsa/domain/catalogue/mergeListItems';
-import type { ListItem, ListSearchResponse } from '@medunitsa/domain/contract/listSearch';
-import { and, eq, sql } from 'drizzle-orm';
+import type { ListItem } from '@medunitsa/domain/contract/listSearch';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { getPackId } from '../catalogue/loadCatalogue';
 import type { Database } from '../db/database';
 import { offers } from '../db/schema/offers';
 import { pharmacies } from '../db/schema/pharmacies';
 import type { CityScope } from './cityScope';
-import { availableQuantity, priceInRoubles, selectDirectoryVersion } from './offerColumns';
+import {
+  availableQuantity,
+  getMakerIndex,
+  priceInRoubles,
+  selectDirectoryVersion,
+} from './offerColumns';
 import { getStockCutoff, hasAvailableQuantity, hasVisibleStock } from './offerVisibility';
 
 /** Resolves to JSON text in the shape of `listSearchResponseSchema`. */
 type ListSearchQuery = (scope: CityScope, items: ListItem[]) => Promise<string>;
 
-const NO_OFFERS_JSON = JSON.stringify({
-  pharmacyIndexes: [],
-  makerIndexes: [],
-  pricesInRoubles: [],
-  quantities: [],
-} satisfies Partial<ListSearchResponse['items'][number]>);
-
-/** Both arguments are non-empty JSON objects. */
-function mergeJsonObjects(leftJson: string, rightJson: string): string {
-  return `${leftJson.slice(0, -1)},${rightJson.slice(1)}`;
+function aggregateArray(value: SQLWrapper): SQL {
+  return sql`coalesce(array_agg(${value}), '{}')`;
 }
 
-/** PostgreSQL builds the parallel arrays, which reach the client without being parsed here. */
+/** PostgreSQL builds the reply, which reaches the client without being parsed here. */
 export function prepareListSearchQuery(db: Database): ListSearchQuery {
   const cityIdPlaceholder = sql.placeholder('cityId');
   const visiblePharmacies = db.$with('visible_pharmacies').as(
@@ -43,45 +40,40 @@ export function prepareListSearchQuery(db: Database): ListSearchQuery {
         ),
       ),
   );
-  const packOffersJson = sql`
+  const makerIndex = getMakerIndex(sql.placeholder('medicineIds'));
+  const offerColumns = sql`
     select json_build_object(
-      'pharmacyIndexes', array_agg(${visiblePharmacies.pharmacyIndex}),
-      'makerIndexes', array_agg(array_position(item."medicineIds", ${offers.medicineId}) - 1),
-      'pricesInRoubles', array_agg(${priceInRoubles}),
-      'quantities', array_agg(${availableQuantity}))::text
+      'pharmacyIndexes', ${aggregateArray(visiblePharmacies.pharmacyIndex)},
+      'makerIndexes', ${aggregateArray(makerIndex)},
+      'pricesInRoubles', ${aggregateArray(priceInRoubles)},
+      'quantities', ${aggregateArray(availableQuantity)})
     from ${offers} join ${visiblePharmacies} on ${visiblePharmacies.id} = ${offers.pharmacyId}
-    where ${offers.cityId} = ${cityIdPlaceholder} and ${offers.packId} = item."packId"
-      and array_position(item."medicineIds", ${offers.medicineId}) is not null
-      and ${hasAvailableQuantity}
-    having count(*) > 0`;
+    where ${offers.cityId} = ${cityIdPlaceholder}
+      and ${offers.packId} = any(${sql.placeholder('packIds')})
+      and ${makerIndex} is not null
+      and ${hasAvailableQuantity}`;
   const statement = db
     .with(visiblePharmacies)
     .select({
-      pharmaciesJson: sql<string>`json_build_object(
+      responseJson: sql<string>`json_build_object(
         'directoryVersion', ${selectDirectoryVersion(cityIdPlaceholder)},
-        'pharmacyIds', coalesce(array_agg(${visiblePharmacies.externalId}), '{}'),
-        'pharmacyUpdatedAt', coalesce(array_agg(${visiblePharmacies.stockUpdatedAt}), '{}'))::text`,
-      offerJsonLines: sql<string>`(
-        select string_agg(coalesce((${packOffersJson}), ${NO_OFFERS_JSON}), chr(10))
-        from json_to_recordset(${sql.placeholder('itemsJson')}) as item("packId" integer, "medicineIds" integer[]))`,
+        'items', ${sql.placeholder('itemsJson')}::json,
+        'pharmacyIds', ${aggregateArray(visiblePharmacies.externalId)},
+        'pharmacyUpdatedAt', ${aggregateArray(visiblePharmacies.stockUpdatedAt)},
+        'offers', (${offerColumns}))::text`,
     })
     .from(visiblePharmacies)
     .prepare('list_search');
 
   return async ({ cityId, catalogue, now }, requestedItems) => {
     const items = mergeListItems(catalogue.packIndex, requestedItems);
-    const itemParameters = items.map(({ pack }) => ({
-      packId: getPackId(catalogue, pack),
-      medicineIds: pack.makers.map((maker) => maker.medicineId),
-    }));
-    const [{ pharmaciesJson, offerJsonLines }] = await statement.execute({
+    const [{ responseJson }] = await statement.execute({
       cityId,
       stockCutoff: getStockCutoff(now),
-      itemsJson: JSON.stringify(itemParameters),
+      packIds: items.map(({ pack }) => getPackId(catalogue, pack)),
+      medicineIds: items.flatMap(({ pack }) => pack.makers.map((maker) => maker.medicineId)),
+      itemsJson: JSON.stringify(items),
     });
-    const itemsJson = offerJsonLines
-      .split('\n')
-      .map((offersJson, index) => mergeJsonObjects(JSON.stringify(items[index]), offersJson));
-    return mergeJsonObjects(pharmaciesJson, `{"items":[${itemsJson.join(',')}]}`);
+    return responseJson;
   };
 }
