@@ -2,6 +2,7 @@ export type DecimalSeparator = ',' | '.';
 
 const SEPARATORS: DecimalSeparator[] = [',', '.'];
 const MIN_PADDED_COLUMN_LENGTH = 20;
+const UNGROUPED_NUMBER_PATTERN = /^\d+([.,]\d+)?$/;
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   ',': /^([+-]?)(\d*|[1-9]\d{0,2}(?:[ '’.]\d{3})+)(?:,(\d+))?$/,
   '.': /^([+-]?)(\d*|[1-9]\d{0,2}(?:[ '’,]\d{3})+)(?:\.(\d+))?$/,
@@ -26,6 +27,7 @@ export function isAmbiguousNumber(text: string): boolean {
  */
 export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): number | null {
   if (!isAmbiguousNumber(text)) {
+    if (UNGROUPED_NUMBER_PATTERN.test(text)) return Number(text.replace(',', '.'));
     return parseWithSeparator(text, ',') ?? parseWithSeparator(text, '.');
   }
   return decimalSeparator && text.includes(decimalSeparator)

@@ -30,7 +30,7 @@ const PARSER_OPTIONS: Options = {
 };
 
 function countLines(values: string[]): number {
-  return values.join('').split('\n').length;
+  return values.some((value) => value.includes('\n')) ? values.join('').split('\n').length : 1;
 }
 
 function createUnclosedQuoteError(lineNumber: number): ProblemError {

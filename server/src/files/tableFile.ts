@@ -20,6 +20,8 @@ export interface RawTable {
 }
 
 const MAX_QUOTED_LENGTH = 80;
+// Most cells are single-spaced ASCII and Cyrillic, and need only trimming.
+const IRREGULAR_TEXT_PATTERN = /[^ -~А-яЁё№«»]| {2}/;
 
 export function createFileError(code: string, detail: string, status = 422): ProblemError {
   return new ProblemError({ status, code, detail });
@@ -33,6 +35,7 @@ export function assertRowCountWithinLimit(rowCount: number): void {
 
 /** Removes invisible characters, collapses spaces and keeps line breaks. */
 export function normaliseCell(text: string): string {
+  if (!IRREGULAR_TEXT_PATTERN.test(text)) return text.trim();
   return text
     .replace(/[\0\p{Format}\p{Surrogate}]/gu, '')
     .replace(/(?:(?!\n)[\s\p{Control}])+/gu, ' ')

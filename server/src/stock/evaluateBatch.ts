@@ -1,7 +1,6 @@
 import { MAX_PRICE_KOPECKS } from '@medunitsa/domain/contract/limits';
 import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';
 import type { Kopecks } from '@medunitsa/domain/money/kopecks';
-import { parseDateCandidates } from '../files/parseDate';
 import { quoteCell } from '../files/tableFile';
 import type { StockRow } from './stockRow';
 
@@ -22,11 +21,11 @@ function describeShortage(quantity: number): string {
 }
 
 /** `today` is the ISO date in the pharmacy's city. A batch is sellable through its expiry date. */
-export function evaluateBatch({ quantity, price, expiryDate }: StockRow, today: string): Batch {
-  const expiryDates = expiryDate ? parseDateCandidates(expiryDate) : [];
+export function evaluateBatch({ quantity, price, expiry }: StockRow, today: string): Batch {
+  const expiryDates = expiry?.dates ?? [];
   const pastDateCount = expiryDates.filter((date) => date < today).length;
-  if (pastDateCount > 0 && pastDateCount === expiryDates.length) {
-    return { status: 'unsellable', reason: `Срок годности истёк: ${expiryDate}` };
+  if (expiry && pastDateCount > 0 && pastDateCount === expiryDates.length) {
+    return { status: 'unsellable', reason: `Срок годности истёк: ${expiry.text}` };
   }
   if (typeof quantity !== 'number') return createInvalidBatch(quantity.reason);
   // Sums of split packs carry floating-point error, such as 2.9999999999999996.
@@ -37,9 +36,9 @@ export function evaluateBatch({ quantity, price, expiryDate }: StockRow, today: 
       `Остаток больше ${MAX_BATCH_PACK_COUNT.toLocaleString('ru')} упаковок`,
     );
   }
-  if (expiryDate && (expiryDates.length === 0 || pastDateCount > 0)) {
+  if (expiry && (expiryDates.length === 0 || pastDateCount > 0)) {
     return createInvalidBatch(
-      `Срок годности ${quoteCell(expiryDate)} нельзя прочитать однозначно. Укажите его как ДД.ММ.ГГГГ`,
+      `Срок годности ${quoteCell(expiry.text)} нельзя прочитать однозначно. Укажите его как ДД.ММ.ГГГГ`,
     );
   }
   if (typeof price !== 'number') return createInvalidBatch(price.reason);

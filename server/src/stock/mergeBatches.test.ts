@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { parseDateCandidates } from '../files/parseDate';
 import { mergeBatches } from './mergeBatches';
 
 const BARCODE = '4601234567890';
@@ -7,6 +8,8 @@ const barcodeIndex = new Map([
   [BARCODE, 1],
   [AMBIGUOUS_BARCODE, null],
 ]);
+
+const parseExpiry = (text) => ({ text, dates: parseDateCandidates(text) });
 
 function mergeRows(...batches) {
   const rows = batches.map((fields, index) => ({
@@ -36,19 +39,16 @@ test.each([
   { quantity: 0.5 },
   { quantity: -1 },
   { quantity: 0, price: 0 },
-  { expiryDate: '07.03.2027' },
+  { expiry: parseExpiry('07.03.2027') },
 ])('a batch with %j affects neither the total nor the price', (fields) => {
   expect(mergeRows({}, { price: 9900, ...fields }).offers).toMatchObject([
     { onHand: 2, price: 4000 },
   ]);
 });
 
-test.each(['08.03.2027', '03.2027', '04/05/2027'])(
-  'counts a batch that expires on %s',
-  (expiryDate) => {
-    expect(mergeRows({ expiryDate }).offers).toMatchObject([{ onHand: 2 }]);
-  },
-);
+test.each(['08.03.2027', '03.2027', '04/05/2027'])('counts a batch that expires on %s', (text) => {
+  expect(mergeRows({ expiry: parseExpiry(text) }).offers).toMatchObject([{ onHand: 2 }]);
+});
 
 test('withholds a medicine that has an invalid batch', () => {
   expect(mergeRows({}, { price: 0 }).offers).toEqual([]);
@@ -71,9 +71,9 @@ test.each([
   [{ quantity: 4601234567890 }, 'Остаток больше'],
   [{ price: 0 }, 'больше нуля'],
   [{ price: 2e9 }, 'Цена больше'],
-  [{ expiryDate: '02.2027' }, 'истёк'],
-  [{ expiryDate: '01/06/2027' }, 'ДД.ММ.ГГГГ'],
-  [{ expiryDate: 'скоро' }, 'ДД.ММ.ГГГГ'],
+  [{ expiry: parseExpiry('02.2027') }, 'истёк'],
+  [{ expiry: parseExpiry('01/06/2027') }, 'ДД.ММ.ГГГГ'],
+  [{ expiry: parseExpiry('скоро') }, 'ДД.ММ.ГГГГ'],
 ])('reports a row with %j', (fields, expectedText) => {
   expect(mergeRows(fields).skippedRows).toEqual([
     { lineNumber: 1, reason: expect.stringContaining(expectedText) },

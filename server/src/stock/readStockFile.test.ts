@@ -24,7 +24,12 @@ test('marks a price that can be a fraction or thousands as invalid', async () =>
 
 test('treats the zero date as no expiry date', async () => {
   const [row] = await readLines('barcode;qty;price;Годен до', `${BARCODE};7;45;01.01.0001 0:00:00`);
-  expect(row.expiryDate).toBeUndefined();
+  expect(row.expiry).toBeUndefined();
+});
+
+test('reads the expiry date', async () => {
+  const [row] = await readLines('barcode;qty;price;Срок годности', `${BARCODE};7;45;01.06.2039`);
+  expect(row.expiry.dates).toEqual(['2039-06-01']);
 });
 
 test('finds the barcode of a row with shifted cells', async () => {

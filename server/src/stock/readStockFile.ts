@@ -1,5 +1,6 @@
 import { convertToKopecks } from '@medunitsa/domain/money/kopecks';
 import { parseBarcode } from '../files/parseBarcode';
+import { parseDateCandidates } from '../files/parseDate';
 import {
   findDecimalSeparator,
   isAmbiguousNumber,
@@ -37,6 +38,15 @@ function parseNumberCell(
     ? 'может быть и дробью, и тысячами. Запишите число без разделителя тысяч, до двух знаков после запятой'
     : 'не является числом';
   return { reason: `${label} ${quoteCell(text)} ${cause}` };
+}
+
+/** Parses each distinct text once, because thousands of batches share a few dozen dates. */
+function parseExpiryCells(texts: string[]): Map<string, StockRow['expiry']> {
+  return new Map(
+    [...new Set(texts)]
+      .filter((text) => !NO_EXPIRY_PATTERN.test(text))
+      .map((text) => [text, { text, dates: parseDateCandidates(text) }]),
+  );
 }
 
 /** «Цена» above «закупочная» and «розничная» would otherwise be read as the retail price. */
@@ -90,6 +100,7 @@ export async function readStockFile(file: TableFile): Promise<StockFileRow[]> {
   const quantities = rows.map(({ cells }) => cells.quantity.replace(QUANTITY_UNIT_PATTERN, ''));
   const prices = rows.map(({ cells }) => cells.price.replace(CURRENCY_PATTERN, ''));
   const separator = findDecimalSeparator([quantities, prices]);
+  const expiriesByText = parseExpiryCells(rows.map(({ cells }) => cells.expiryDate));
   const stockRows = rows.map(({ lineNumber, cells }, index): StockFileRow => {
     const roubles = parseNumberCell(prices[index], STOCK_COLUMNS.price.label, separator);
     return {
@@ -98,7 +109,7 @@ export async function readStockFile(file: TableFile): Promise<StockFileRow[]> {
       barcode: cells.barcode,
       quantity: parseNumberCell(quantities[index], STOCK_COLUMNS.quantity.label, separator),
       price: typeof roubles === 'number' ? convertToKopecks(roubles) : roubles,
-      expiryDate: NO_EXPIRY_PATTERN.test(cells.expiryDate) ? undefined : cells.expiryDate,
+      expiry: expiriesByText.get(cells.expiryDate),
       name: cells.name,
     };
   });

@@ -3,7 +3,7 @@ import type { ColumnDefinitions } from '../files/readTable';
 // Any price is a candidate unless its header shows that the shopper does not pay it, or that it is
 // not in roubles. «Цена» beside «Цена со скидкой» therefore refuses the file.
 const OTHER_PRICE_MARKERS = [
-  'закуп|зак$|опт|приход|вход|постав|произв|изгот|завод|учет|себест|реестр|предел|жнвл|безндс',
+  'закуп|покупк|зак$|опт|приход|вход|постав|произв|изгот|завод|учет|себест|реестр|предел|жнвл|безндс',
   'zak|opt|prih|post|proizv|izg|reestr|beznds',
   'purchase|buy|cost|wholesale|supplier|manufactur|mnf|exvat|exclvat|withoutvat',
   '(?<!руб)коп|kop|тыс|usd|eur|дата|date|type',

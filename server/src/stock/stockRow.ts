@@ -16,8 +16,8 @@ export interface StockRow {
   /** Packs; a split pack gives a fraction. */
   quantity: number | InvalidCell;
   price: Kopecks | InvalidCell;
-  /** Unparsed text. */
-  expiryDate?: string;
+  /** The cell's text, and every ISO date that it can mean. */
+  expiry?: { text: string; dates: string[] };
   /** The pharmacy's own name for the item. It is never used for matching. */
   name?: string;
 }

@@ -119,7 +119,8 @@ test.each([
 
 test("expires batches by the city's date", async () => {
   server.clock.setTime(new Date('2027-03-08T18:00:00Z'));
-  const { skippedRows } = await uploadRows([rows[0], { ...rows[1], expiryDate: '08.03.2027' }]);
+  const expiry = { text: '08.03.2027', dates: ['2027-03-08'] };
+  const { skippedRows } = await uploadRows([rows[0], { ...rows[1], expiry }]);
   expect(skippedRows).toMatchObject([{ lineNumber: 2 }]);
 });
 
