@@ -1,3 +1,19 @@
-export function CallSheetHost(): null {
-  return null;
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { closeCallSheet, useCallSheetStore } from '../../store/callSheetStore';
+import { Sheet } from '../modals/Sheet';
+import { CallSheetContent } from './CallSheetContent';
+
+/** Stays open behind the system dialer, over a screen that keeps its scroll position. */
+export function CallSheetHost(): ReactElement | null {
+  const { t } = useTranslation('call');
+  const call = useCallSheetStore((state) => state.call);
+  // The crash boundary remounts the app, which must not reopen the sheet.
+  useEffect(() => closeCallSheet, []);
+  if (!call) return null;
+  return (
+    <Sheet title={t('title')} contentKey={call.pharmacy.id} onClose={closeCallSheet}>
+      <CallSheetContent {...call} />
+    </Sheet>
+  );
 }

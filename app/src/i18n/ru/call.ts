@@ -1,1 +1,45 @@
-export const call = {} as const;
+export const call = {
+  title: 'Звонок в аптеку',
+  call: 'Позвонить',
+  callAgain: 'Позвонить ещё раз',
+  callLabel: 'Позвонить: {{name}}, {{address}}',
+  callAgainLabel: 'Позвонить ещё раз: {{name}}, {{address}}',
+  dial: 'Набрать',
+  dialLabel: 'Набрать {{number}}, {{description}}: {{name}}, {{address}}',
+  calledAt: 'Вы звонили в {{time}}',
+  phoneKinds: {
+    branch: 'Телефон аптеки',
+    'call-centre': 'Справочная сети',
+    'toll-free': 'Бесплатная линия',
+  },
+  extensionHint: 'Добавочный наберётся сам после паузы',
+  closed: {
+    title: 'Закрыто, откроется {{time}}',
+    text: 'Позвонить можно, но трубку могут не взять.',
+    nearestOpen: 'Ближайшая открытая, где есть в наличии',
+    noneOpen: 'Открытых аптек с таким наличием в списке нет.',
+  },
+  script: {
+    title: 'Что сказать',
+    askStock: 'Здравствуйте! Есть ли у вас в наличии:',
+    askOrder: 'Здравствуйте! Я по поводу брони в «Медунице»:',
+    orderNumber: 'Заказ №\u00A0{{orderNumber}}',
+    manufacturer: 'Производитель: {{manufacturer}}',
+    price: 'По цене {{price}}',
+    quantityAndPrice: '{{qty}}\u00A0уп. по {{price}}',
+    address: 'Аптека по адресу: {{address}}',
+  },
+  inStockPrompt: 'Есть в наличии? Забронируйте',
+  addAll: 'Добавить всё в корзину',
+  coverage: 'есть {{coveredCount}} из {{itemCount}}',
+  next: {
+    title: 'Следующая аптека в списке',
+    none: 'Больше открытых аптек с другими номерами в списке нет.',
+  },
+  failure: {
+    title: 'Звонок не начался',
+    text: 'Наберите номер вручную или с другого телефона.',
+    copied: 'Звонок не начался. Номер скопирован: {{number}}',
+    notCopied: 'Звонок не начался. Наберите номер вручную: {{number}}',
+  },
+} as const;

@@ -1,0 +1,64 @@
+import type { Pharmacy, PharmacyPhone } from '@medunitsa/domain/contract/pharmacies';
+import { buildTelUrl, formatPhone } from '@medunitsa/domain/phones/phoneFormats';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useRecentCalls } from '../../store/callHistoryStore';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { Column } from '../layout/Column';
+import { Row } from '../layout/Row';
+import { CalledMark } from './CalledMark';
+import type { CallSubject } from './callSubject';
+import { usePharmacyCall } from './usePharmacyCall';
+
+interface Props {
+  pharmacy: Pharmacy;
+  phone: PharmacyPhone;
+  subject?: CallSubject;
+  isMainAction?: boolean;
+}
+
+/** A selectable number with its label and a button that dials it. */
+export function PhoneNumberRow({ pharmacy, phone, subject, isMainAction }: Props): ReactElement {
+  const { t } = useTranslation('call');
+  const { dialPhone } = usePharmacyCall(pharmacy, subject);
+  const latestCall = useRecentCalls().find((call) => call.telUrl === buildTelUrl(phone));
+  const { name, address, utcOffsetMinutes } = pharmacy;
+  const number = formatPhone(phone);
+  const description = phone.label
+    ? phone.label[0].toUpperCase() + phone.label.slice(1)
+    : t(`phoneKinds.${phone.kind}`);
+  return (
+    <Row testID="phone-row" wraps>
+      <Column style={styles.details}>
+        <Text selectable variant="header">
+          {number}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {description}
+        </Text>
+        {phone.extension !== null && (
+          <Text variant="caption" color="textSecondary">
+            {t('extensionHint')}
+          </Text>
+        )}
+        {latestCall && (
+          <CalledMark calledAt={latestCall.calledAt} utcOffsetMinutes={utcOffsetMinutes} />
+        )}
+      </Column>
+      <Button
+        isCompact
+        icon="call"
+        variant={isMainAction ? 'primary' : 'tinted'}
+        label={t('dial')}
+        accessibilityLabel={t('dialLabel', { number, description, name, address })}
+        onPress={() => void dialPhone(phone)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexGrow: 1, flexBasis: 165 },
+});
