@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
 import type { Tone } from '../../theme';
 import { Text } from '../common/Text';
+import { formatOpenState } from './openStateLabel';
 
 const STATE_TONES: Record<OpenState['kind'], Tone> = {
   'always-open': 'success',
