@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-export interface PullToRefresh {
+interface PullToRefresh {
   refreshing: boolean;
   onRefresh: () => void;
 }

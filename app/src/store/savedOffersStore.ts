@@ -13,9 +13,9 @@ const savedOffersSchema = packOffersSchema.extend({
   /** Epoch milliseconds. */
   savedAt: z.number(),
 });
-export type SavedOffers = z.infer<typeof savedOffersSchema>;
+type SavedOffers = z.infer<typeof savedOffersSchema>;
 
-export const useSavedOffersStore = createPersistedStore({
+const useSavedOffersStore = createPersistedStore({
   name: 'saved-offers',
   version: 1,
   scope: 'account',
@@ -31,8 +31,14 @@ export function useSavedOffers(): SavedOffers[] {
   );
 }
 
-export function containsMedicine({ pack }: SavedOffers, medicineId: string): boolean {
+function containsMedicine({ pack }: SavedOffers, medicineId: string): boolean {
   return pack.makers.some((maker) => maker.medicineId === medicineId);
+}
+
+export function findSavedOffers(cityId: string, medicineId: string): SavedOffers | undefined {
+  return useSavedOffersStore
+    .getState()
+    .entries.find((entry) => entry.cityId === cityId && containsMedicine(entry, medicineId));
 }
 
 /** `offers` are cheapest first. Past the limit, only each pharmacy's cheapest offer is kept. */

@@ -4,9 +4,12 @@ import type { Kopecks } from '@medunitsa/domain/money/kopecks';
 import { calculateUnitPrice } from '@medunitsa/domain/offers/unitPrice';
 import { i18n } from '../../i18n/i18n';
 
-/** Joins the non-empty `parts`, keeping «№» on one line with its number. */
+/** Joins the non-empty `parts`, keeping each number on one line with its unit or «№». */
 export function joinPackParts(...parts: string[]): string {
-  return parts.filter(Boolean).join(', ').replaceAll('№ ', '№\u00A0');
+  return parts
+    .filter(Boolean)
+    .join(', ')
+    .replace(/([\d№]) /g, '$1\u00A0');
 }
 
 /** «таблетки, 500 мг, № 20» */

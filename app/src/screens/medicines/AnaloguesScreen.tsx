@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CartOverlay } from '../../components/cart/CartOverlay';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { SavedDataBanner } from '../../components/feedback/SavedDataBanner';
@@ -11,12 +12,12 @@ import { MedicalDisclaimer } from '../../components/medicines/MedicalDisclaimer'
 import { formatIngredients, joinPackParts } from '../../components/medicines/packText';
 import { usePacksQuery } from '../../hooks/usePacksQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { useScrollProps } from '../../hooks/useScrollProps';
 import type { StackScreenProps } from '../../navigation/routes';
 import { AnalogueItem } from './AnalogueItem';
 import { findPack } from './findPack';
 import { useAnaloguesQuery } from './useAnaloguesQuery';
-import { useRefetchOnReturn } from './useRefetchOnReturn';
 
 export function AnaloguesScreen({ route }: StackScreenProps<'Analogues'>): ReactElement {
   const { medicineId } = route.params;
@@ -70,6 +71,7 @@ export function AnaloguesScreen({ route }: StackScreenProps<'Analogues'>): React
         {...scrollProps}
         {...pullToRefresh}
       />
+      <CartOverlay />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl } from 'react-native';
+import { CartOverlay } from '../../components/cart/CartOverlay';
 import { Notice } from '../../components/feedback/Notice';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { SavedDataBanner } from '../../components/feedback/SavedDataBanner';
@@ -10,6 +11,7 @@ import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MedicalDisclaimer } from '../../components/medicines/MedicalDisclaimer';
 import { OutOfStockMessage } from '../../components/medicines/OutOfStockMessage';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useCity } from '../../store/preferencesStore';
 import { findPack } from './findPack';
@@ -17,7 +19,6 @@ import { PackSectionList } from './PackSectionList';
 import { PackSortPills } from './PackSortPills';
 import { ProductHeading } from './ProductHeading';
 import { useProductPacks } from './useProductPacks';
-import { useRefetchOnReturn } from './useRefetchOnReturn';
 
 export function MedicineResultsScreen({
   route,
@@ -51,6 +52,7 @@ export function MedicineResultsScreen({
           <QueryFallback query={packsQuery} />
         )}
       </ScrollContent>
+      <CartOverlay />
     </Screen>
   );
 }

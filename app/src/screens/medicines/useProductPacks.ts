@@ -20,7 +20,8 @@ export function useProductPacks(medicineId: string): ProductPacks {
   const savedPacks = useSavedPacks();
   const recentQuery = useRecentQueries().find((query) => query.medicineId === medicineId);
 
-  const hasFailed = isOffline || packsQuery.isError;
+  // Unlike `isError`, the count survives a retry, so the saved packs stay on screen during one.
+  const hasFailed = isOffline || packsQuery.errorUpdateCount > 0;
   if (packsQuery.data || !hasFailed)
     return { packsQuery, packs: packsQuery.data ?? [], savedAt: packsQuery.dataUpdatedAt };
 

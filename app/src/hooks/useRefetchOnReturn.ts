@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 
-/** Keeps each «от X ₽» equal to the offers that the shopper has just come back from. */
+/** A covered screen stays mounted, so its prices would be older than those just seen above it. */
 export function useRefetchOnReturn(refetch: () => unknown): void {
   const hasBeenFocused = useRef(false);
   useFocusEffect(
