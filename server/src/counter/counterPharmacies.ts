@@ -1,10 +1,12 @@
 import type { CounterPharmacy } from '@medunitsa/domain/contract/counter';
-import { desc, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { pharmacies } from '../db/schema/pharmacies';
 import { cities } from '../db/schema/regions';
 import type { PharmacyReference } from '../http/router';
 import { createPharmacyNotFoundError } from '../pharmacies/pharmacyNotFound';
+
+const ADDRESS_COLLATOR = new Intl.Collator('ru', { numeric: true });
 
 /** Throws a 404 unless `externalId` is one of the key's pharmacies. */
 export function getKeyPharmacy(
@@ -34,8 +36,12 @@ export async function listCounterPharmacies(
     })
     .from(pharmacies)
     .innerJoin(cities, eq(cities.id, pharmacies.cityId))
-    .where(inArray(pharmacies.id, ids))
-    .orderBy(desc(cities.population), pharmacies.address, pharmacies.id);
+    .where(inArray(pharmacies.id, ids));
+  rows.sort(
+    (first, second) =>
+      ADDRESS_COLLATOR.compare(first.cityName, second.cityName) ||
+      ADDRESS_COLLATOR.compare(first.address, second.address),
+  );
   return rows.map((row) => ({
     ...row,
     pricesUpdatedAt: row.pricesUpdatedAt?.toISOString() ?? null,

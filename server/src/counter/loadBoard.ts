@@ -53,15 +53,17 @@ function defineSections(now: Date): { id: SectionId; condition: SQL | undefined;
 export function loadBoard(
   { db, clock }: Pick<ServerDependencies, 'db' | 'clock'>,
   pharmacies: PharmacyReference[],
+  { includesAllOrders }: { includesAllOrders: boolean },
 ): Promise<BoardSection[]> {
   const now = clock.now();
+  const limit = includesAllOrders ? undefined : MAX_SECTION_ORDER_COUNT;
   return db.transaction(
     async (tx) => {
       const sections: BoardSection[] = [];
       for (const { id, condition, orderBy } of defineSections(now)) {
         const where = and(belongsToPharmacies(pharmacies), condition);
-        const rows = await selectOrders(tx, { where, orderBy, limit: MAX_SECTION_ORDER_COUNT });
-        const isTruncated = rows.length === MAX_SECTION_ORDER_COUNT;
+        const rows = await selectOrders(tx, { where, orderBy, limit });
+        const isTruncated = rows.length === limit;
         sections.push({
           id,
           orders: await buildCounterOrders(tx, rows, now),

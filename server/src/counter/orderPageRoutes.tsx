@@ -2,6 +2,7 @@
 import { orderNumberSchema, statusRequestSchema } from '@medunitsa/domain/contract/counter';
 import { uuidSchema } from '@medunitsa/domain/contract/primitives';
 import type { Context } from 'hono';
+import { compress } from 'hono/compress';
 import type { RouteDependencies } from '../http/routeDependencies';
 import type { Router, RouterEnv } from '../http/router';
 import { setOrderStatus } from '../orders/changeOrderState';
@@ -20,7 +21,8 @@ async function loadSections(
 ): Promise<BoardSection[]> {
   const pharmacies = getScopedPharmacies(c);
   const searchText = c.req.query('number');
-  if (!searchText) return loadBoard(dependencies, pharmacies);
+  const includesAllOrders = c.req.query('all') === 'true';
+  if (!searchText) return loadBoard(dependencies, pharmacies, { includesAllOrders });
 
   const { data: number } = orderNumberSchema.safeParse(searchText);
   const orders = number ? await findOrdersByNumber(dependencies, pharmacies, number) : [];
@@ -41,10 +43,11 @@ export function registerOrderPageRoutes(router: Router, dependencies: RouteDepen
     ),
   );
 
-  router.get('/counter/board', middleware, async (c) =>
+  router.get('/counter/board', middleware, compress(), async (c) =>
     c.html(
       <OrderBoard
         sections={await loadSections(c, dependencies)}
+        selectedId={c.req.query('pharmacy')}
         showsPharmacy={getScopedPharmacies(c).length > 1}
         now={clock.now()}
       />,

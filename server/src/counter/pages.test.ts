@@ -85,11 +85,13 @@ test('shows an overdue order as expired before the job runs', async () => {
   expect((await getPage(pharmacy)).body).toContain('Срок брони истёк');
 });
 
-test('a truncated section says how many orders it has', async () => {
+test('a long section is truncated unless all orders are requested', async () => {
   const { pharmacy, placeOrder, cancelOrder } = await createOrderScenario(server);
   const orderCount = MAX_SECTION_ORDER_COUNT + 1;
   for (let index = 0; index < orderCount; index += 1) {
     await cancelOrder((await placeOrder()).body.id);
   }
-  expect((await getPage(pharmacy)).body).toContain(`${MAX_SECTION_ORDER_COUNT} из ${orderCount}`);
+  const countCards = async (path) => (await getPage(pharmacy, path)).body.match(/<article/g).length;
+  expect(await countCards('/counter')).toBe(MAX_SECTION_ORDER_COUNT);
+  expect(await countCards('/counter?all=true')).toBe(orderCount);
 });

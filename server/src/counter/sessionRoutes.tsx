@@ -24,6 +24,8 @@ export function requireCounterSession(db: Database): MiddlewareHandler<RouterEnv
     if (pharmacies.length === 0) {
       return c.html(<SignInPage error="Прежний ключ отозван. Введите новый" />, 401);
     }
+    // Each action renews the cookie, so that a counter in daily use is never signed out.
+    if (c.req.method === 'POST') setCounterSessionCookie(c, key);
     c.set('pharmacies', pharmacies);
     await next();
   };

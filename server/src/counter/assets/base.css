@@ -71,6 +71,10 @@ th,
   font-weight: 600;
 }
 
+a {
+  color: var(--brand);
+}
+
 ul {
   padding: 0;
   list-style: none;

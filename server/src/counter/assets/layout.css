@@ -24,9 +24,10 @@
 
 .split {
   display: flex;
+  flex-wrap: wrap;
   align-items: baseline;
   justify-content: space-between;
-  gap: 12px;
+  column-gap: 12px;
 }
 
 .site-header {

@@ -63,11 +63,13 @@
 }
 
 .order-lines .row,
-.rejection {
+.rejection,
+.rejection form {
   margin-top: 4px;
 }
 
 .amount {
+  margin-left: auto;
   white-space: nowrap;
 }
 

@@ -1,6 +1,7 @@
 /** @jsxImportSource hono/jsx */
 import type { FC } from 'hono/jsx';
 import type { BoardSection, SectionId } from '../loadBoard';
+import { buildPagePath } from '../pagePaths';
 import { CounterOrderCard } from './CounterOrderCard';
 
 const SECTION_TEXTS: Record<SectionId, { title: string; emptyText: string }> = {
@@ -19,11 +20,12 @@ const SECTION_TEXTS: Record<SectionId, { title: string; emptyText: string }> = {
 
 interface OrderBoardProps {
   sections: BoardSection[];
+  selectedId?: string;
   showsPharmacy: boolean;
   now: Date;
 }
 
-export const OrderBoard: FC<OrderBoardProps> = ({ sections, showsPharmacy, now }) => (
+export const OrderBoard: FC<OrderBoardProps> = ({ sections, selectedId, showsPharmacy, now }) => (
   <div id="board">
     {sections.map(({ id, orders, totalCount }) => (
       <section id={`section-${id}`} class="stack" aria-label={SECTION_TEXTS[id].title}>
@@ -34,8 +36,8 @@ export const OrderBoard: FC<OrderBoardProps> = ({ sections, showsPharmacy, now }
           {totalCount === 0 && <p class="empty">{SECTION_TEXTS[id].emptyText}</p>}
           {totalCount > orders.length && (
             <p class="notice">
-              Показаны {orders.length} из {totalCount}. Остальные можно найти по номеру
-              {showsPharmacy && ' или выбрав одну аптеку'}.
+              Показаны {orders.length} из {totalCount}.{' '}
+              <a href={buildPagePath('/counter', selectedId, { all: 'true' })}>Показать все</a>
             </p>
           )}
         </header>

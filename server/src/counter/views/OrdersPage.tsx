@@ -22,6 +22,11 @@ export const OrdersPage: FC<OrdersPageProps> = ({ scope, sections, searchText })
       value={searchText}
       inputMode="numeric"
     />
-    <OrderBoard sections={sections} showsPharmacy={!scope.pharmacy} now={scope.now} />
+    <OrderBoard
+      sections={sections}
+      selectedId={scope.selectedId}
+      showsPharmacy={!scope.pharmacy}
+      now={scope.now}
+    />
   </PageLayout>
 );
