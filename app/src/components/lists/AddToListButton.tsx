@@ -10,7 +10,7 @@ export function AddToListButton({ pack }: { pack: Pack }): ReactElement {
   return (
     <>
       <IconButton
-        icon="list-outline"
+        icon="reader-outline"
         label={t('picker.open', { name: pack.tradeName })}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -41,7 +41,6 @@ export const lists = {
     hintTitle: 'Какое лекарство добавить?',
     hintDescription: 'Введите название, а затем выберите упаковку.',
     choosePack: 'Выберите упаковку',
-    otherPacks: 'Другие упаковки',
     alreadyListed: 'Уже в списке',
     added: 'Добавлено в список: {{name}}',
   },

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Trans, useTranslation } from 'react-i18next';
+import { Button } from '../../components/common/Button';
+import { Icon } from '../../components/common/Icon';
+import { StatusMessage } from '../../components/feedback/StatusMessage';
+import { useOpenSearch } from '../../hooks/useOpenSearch';
+
+export function NoFavourites(): ReactElement {
+  const { t } = useTranslation('favourites');
+  const openSearch = useOpenSearch();
+  const star = <Icon name="star" size={15} color="star" />;
+  return (
+    <StatusMessage
+      icon="star-outline"
+      title={t('empty.title')}
+      description={<Trans t={t} i18nKey="empty.description" components={{ star }} />}
+    >
+      <Button icon="search" label={t('empty.action')} onPress={openSearch} />
+    </StatusMessage>
+  );
+}
