@@ -21,6 +21,7 @@ function chooseUnit({ form, strengthKey, netMeasures }: AmountSource): Pack['uni
   const isStrengthPerContainer = strengthKey !== '' && !strengthKey.includes('/');
   const isUsedWhole = isDryForm(form) || isInjectableForm(form) || netMeasures.length === 0;
   if (isStrengthPerContainer && isUsedWhole) return 'piece';
+  if (strengthKey === '' && isDryForm(form) && netMeasures.length === 0) return 'piece';
 
   // The mass of a powder says nothing about the volume of the suspension made from it.
   if (isDryForm(form)) return strengthKey.includes('/мл') ? 'ml' : 'g';

@@ -116,12 +116,12 @@ function formatComponent({ value, unit }: Quantity, prefersMicrograms: boolean):
 }
 
 function formatStrength({ components, denominator }: Strength, prefersMicrograms: boolean): string {
-  const numerator = components
-    .map((component) => formatComponent(component, prefersMicrograms))
-    .join(' + ');
-  if (!denominator) return numerator;
-  if (denominator.value === 1) return `${numerator}/${denominator.unit}`;
-  return `${numerator}/${formatDecimal(denominator.value)} ${denominator.unit}`;
+  const parts = components.map((component) => formatComponent(component, prefersMicrograms));
+  if (!denominator) return parts.join(' + ');
+  const { value, unit } = denominator;
+  if (value !== 1) return `${parts.join(' + ')}/${formatDecimal(value)} ${unit}`;
+  if (unit === 'доза') return `${parts.join(' + ')}/${unit}`;
+  return parts.map((part) => `${part}/${unit}`).join(' + ');
 }
 
 function reduceDenominator({ components, denominator }: Strength): Strength {
