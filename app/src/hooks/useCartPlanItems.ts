@@ -8,18 +8,18 @@ import { useCartStore } from '../store/cartStore';
 import { useCity } from '../store/preferencesStore';
 import { useListOffersQuery } from './useListOffersQuery';
 
-export interface PlanSource {
+interface PlanSource {
   query: UseQueryResult<CityOffers>;
   /** Undefined until `query` has data; empty when there is nothing to plan. */
   items: ListItemOffers[] | undefined;
 }
 
 /** The cart's editable lines in the current city, as the planner's items. */
-export function useCartPlanItems(): PlanSource {
+export function useCartPlanItems(isEnabled = true): PlanSource {
   const city = useCity();
   const cart = useCartStore();
   const lines = useMemo(() => listLines(listEditableGroups(cart, city.id)), [cart, city.id]);
-  const query = useListOffersQuery(city.id, buildOfferQuery(lines));
+  const query = useListOffersQuery(city.id, isEnabled ? buildOfferQuery(lines) : []);
   const items = useMemo(
     () => (lines.length === 0 ? [] : query.data && buildPlanItems(lines, query.data.items)),
     [lines, query.data],

@@ -93,3 +93,7 @@ export function sumGroupTotals(groups: readonly CartGroup[]): Kopecks {
 export function listEditableGroups(cart: Cart, cityId: string): CartGroup[] {
   return cart.groups.filter((group) => group.pharmacy.cityId === cityId && !isGroupLocked(group));
 }
+
+export function countPacks(groups: readonly CartGroup[]): number {
+  return listLines(groups).reduce((packCount, line) => packCount + line.qty, 0);
+}

@@ -4,7 +4,7 @@ import type { Pharmacy } from '../contract/pharmacies';
 import { isOpenAt } from '../hours/openState';
 import { getListCoverage } from '../lists/listCoverage';
 import { buildListRows, sortListRows, type ListRow } from '../lists/listRows';
-import { buildCartLine, isLineOfPack, type Cart, type CartLine } from './cart';
+import { buildCartLine, isLineOfPack, type Cart, type CartGroup, type CartLine } from './cart';
 import { ensureLines } from './cartEdits';
 import { findOffer, getCurrentPharmacy, type CityOffers } from './cartOffers';
 import { buildPlanItems } from './cartPlans';
@@ -19,8 +19,8 @@ interface ReorderOptions {
   now: Date;
 }
 
-export interface ReorderResult {
-  cart: Cart;
+export interface ReorderPlan {
+  groups: Pick<CartGroup, 'pharmacy' | 'lines'>[];
   /** The lines that no other pharmacy has. They are in the group of the order's pharmacy. */
   notFoundLines: CartLine[];
 }
@@ -53,8 +53,8 @@ function findSubstituteRow(
   return rankedRows.find((row) => isOpenAt(row.pharmacy, now)) ?? rankedRows.at(0);
 }
 
-/** Puts every line of an order in the cart at today's prices, even one that is sold out. */
-export function addOrderToCart(cart: Cart, options: ReorderOptions): ReorderResult {
+/** Assigns every line of an order to a pharmacy at today's price, even one that is sold out. */
+export function planReorder(options: ReorderOptions): ReorderPlan {
   const { order, mode, cityOffers } = options;
   const pharmacy = getCurrentPharmacy(cityOffers, order.pharmacy);
   const keptLines: CartLine[] = [];
@@ -64,17 +64,25 @@ export function addOrderToCart(cart: Cart, options: ReorderOptions): ReorderResu
     (isSought ? soughtLines : keptLines).push(buildRepeatedLine(line, pharmacy.id, cityOffers));
   }
 
-  let filledCart = ensureLines(cart, pharmacy, keptLines);
+  const groups: ReorderPlan['groups'] = [];
   while (soughtLines.length > 0) {
     const items = buildPlanItems(soughtLines, cityOffers.items);
     const row = findSubstituteRow(items, pharmacy, options);
     if (!row) break;
     const { covered } = getListCoverage(items, row);
     const lines = covered.map(({ item, offer }) => buildCartLine({ ...item, offer }));
-    filledCart = ensureLines(filledCart, row.pharmacy, lines);
+    groups.push({ pharmacy: row.pharmacy, lines });
     soughtLines = soughtLines.filter(
       (line) => !covered.some(({ item }) => isLineOfPack(line, item.pack)),
     );
   }
-  return { cart: ensureLines(filledCart, pharmacy, soughtLines), notFoundLines: soughtLines };
+  groups.push({ pharmacy, lines: [...soughtLines, ...keptLines] });
+  return { groups, notFoundLines: soughtLines };
+}
+
+export function applyReorder(cart: Cart, plan: ReorderPlan): Cart {
+  return plan.groups.reduce(
+    (filledCart, { pharmacy, lines }) => ensureLines(filledCart, pharmacy, lines),
+    cart,
+  );
 }

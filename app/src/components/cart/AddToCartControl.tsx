@@ -3,6 +3,7 @@ import { getMaxQuantity } from '@medunitsa/domain/cart/cartEdits';
 import type { Pack } from '@medunitsa/domain/contract/catalogue';
 import type { Offer } from '@medunitsa/domain/contract/offers';
 import type { Pharmacy } from '@medunitsa/domain/contract/pharmacies';
+import { getManufacturer } from '@medunitsa/domain/offers/makers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -29,7 +30,10 @@ export function AddToCartControl({ pharmacy, pack, offer }: Props): ReactElement
     else if (ensureCartLines(pharmacy, [{ pack, offer, qty: newQty }])) playTapFeedback();
   }
 
-  const itemName = `${pack.tradeName}, ${pharmacy.name}, ${pharmacy.address}`;
+  const manufacturer = getManufacturer(pack, offer.medicineId);
+  const itemName = [pack.tradeName, pharmacy.name, pharmacy.address, manufacturer]
+    .filter(Boolean)
+    .join(', ');
   if (qty > 0) {
     return (
       <Stepper

@@ -1,4 +1,4 @@
-import { listLines, sumGroupTotals } from '@medunitsa/domain/cart/cart';
+import { countPacks, sumGroupTotals } from '@medunitsa/domain/cart/cart';
 import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
@@ -30,7 +30,7 @@ export function CartCapsule(): ReactElement | null {
   const groups = useCartStore((cart) => cart.groups);
   if (groups.length === 0) return null;
 
-  const packCount = listLines(groups).reduce((count, line) => count + line.qty, 0);
+  const packCount = countPacks(groups);
   const total = formatRoubles(sumGroupTotals(groups));
   const pharmacies = t('inPharmacies', { count: groups.length });
   const packs = t('packCount', { count: packCount });

@@ -8,6 +8,7 @@ export const orders = {
   total: 'Сумма',
   totalDue: 'К оплате в аптеке',
   items: 'Состав заказа',
+  placedTogether: 'Заказы, оформленные вместе ({{orderCount}})',
   recipient: 'Получатель',
   missing: 'Не оказалось в аптеке',
   states: {
@@ -19,13 +20,13 @@ export const orders = {
     cancelled: 'Отменён',
     expired: 'Срок брони истёк',
   },
-  upcomingStep: 'Впереди: {{state}}',
+  upcomingStep: 'ещё нет',
   stateChanged: {
     ready: 'Заказ №\u00A0{{number}} можно забирать',
     rejected: 'Аптека отклонила заказ №\u00A0{{number}}',
   },
-  tabs: { live: 'Активные', completed: 'Полученные', closed: 'Отменённые' },
-  tabLabel: '{{name}} ({{orderCount}})',
+  tabs: { live: 'Активные', completed: 'Полученные', closed: 'Отмены' },
+  tabLabel: '{{name}} {{orderCount}}',
   empty: {
     live: 'Активных заказов нет',
     completed: 'Полученных заказов нет',
@@ -56,9 +57,9 @@ export const orders = {
     placedSingle: 'Заказ оформлен',
     placedMultiple: 'Заказы оформлены',
     totalDue: 'К оплате',
-    done: 'Готово',
+    done: 'К поиску',
   },
-  waitForReady: 'Не идите в аптеку, пока не появится статус «Готов к выдаче». Мы пришлём SMS.',
+  waitForReady: 'Дождитесь статуса «Готов к выдаче», прежде чем идти в аптеку. Мы пришлём SMS.',
   deadline: {
     title: 'Заберите до {{time}}',
     text: 'Назовите в аптеке номер заказа.',
@@ -96,7 +97,9 @@ export const orders = {
     action: 'Отменить заказ',
     title: 'Отменить заказ №\u00A0{{number}}?',
     description: 'Аптека снимет бронь, и лекарства сможет купить кто-то другой.',
-    moveDescription: 'Аптека снимет бронь. Мы поищем эти лекарства рядом и положим в корзину.',
+    moveDescription:
+      'Отменим, только если всё найдётся в других аптеках, и положим лекарства в корзину.',
+    moveRefused: 'Заказ не отменён. В других аптеках не нашлось: {{names}}',
     confirm: 'Да, отменить',
     keep: 'Оставить',
     done: 'Заказ №\u00A0{{number}} отменён',

@@ -16,6 +16,7 @@ export const plans = {
   cheaperThanCart: 'На {{amount}} дешевле корзины',
   dearerThanCart: 'На {{amount}} дороже корзины',
   makerChange: 'Другой производитель: {{manufacturer}} вместо {{previous}}',
+  subtotal: 'В этой аптеке {{amount}}',
   stalePrice: 'Цена могла измениться',
   uncoveredInCart: 'Не входит в план и останется в корзине',
   uncoveredInList: 'Не входит в план и не попадёт в корзину',
@@ -26,7 +27,12 @@ export const plans = {
   applied: 'План в корзине',
   appliedWithout: 'План в корзине. В него не вошло: {{names}}',
   approximate: 'Список длинный, поэтому планы приблизительные: может найтись вариант дешевле.',
-  reach: { distance: 'До {{distanceKm}} км', city: 'Весь город', locate: 'Рядом со мной' },
+  reach: {
+    label: 'Расстояние до аптек',
+    distance: 'До {{distanceKm}} км',
+    city: 'Весь город',
+    locate: 'Рядом со мной',
+  },
   locationDenied: 'Не удалось узнать, где вы. Ищем по всему городу.',
   noItems: {
     title: 'Пока нечего сравнивать',

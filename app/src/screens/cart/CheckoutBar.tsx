@@ -1,0 +1,56 @@
+import { isGroupLocked, sumGroupTotals, type CartGroup } from '@medunitsa/domain/cart/cart';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TotalWithAction } from '../../components/cart/TotalWithAction';
+import { Button } from '../../components/common/Button';
+import { Text } from '../../components/common/Text';
+import { BottomBar } from '../../components/layout/BottomBar';
+import { useIsOffline } from '../../store/connectivityStore';
+import { useInFlightStore } from '../../store/inFlightStore';
+import { useSignedInAccount } from '../../store/sessionStore';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
+
+interface Props {
+  groups: CartGroup[];
+  onSubmit: () => void;
+}
+
+export function CheckoutBar({ groups, onSubmit }: Props): ReactElement {
+  const { t } = useTranslation('cart');
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const isSignedIn = useSignedInAccount() !== null;
+  const isSending = useInFlightStore(({ orderIds }) => orderIds.length > 0);
+  return (
+    <BottomBar>
+      {isOffline && (
+        <Text
+          role="alert"
+          variant="caption"
+          weight="medium"
+          color="warning"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
+          {t('submit.offline')}
+        </Text>
+      )}
+      <TotalWithAction label={t('submit.total')} total={sumGroupTotals(groups)}>
+        {isSignedIn ? (
+          <Button
+            label={t('submit.reserve')}
+            isBusy={isSending}
+            isDisabled={isOffline || groups.every(isGroupLocked)}
+            onPress={onSubmit}
+          />
+        ) : (
+          <Button
+            label={t('submit.signIn')}
+            isDisabled={isOffline}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+        )}
+      </TotalWithAction>
+    </BottomBar>
+  );
+}

@@ -1,0 +1,82 @@
+import { findHeldMismatches } from '../support/orderFixtures';
+import { expectAccessiblePage } from './support/accessibility';
+import { expect, test } from './support/fixtures';
+import {
+  addToCart,
+  createStockedCity,
+  listCounterOrders,
+  openCart,
+  submitCart,
+} from './support/orderSteps';
+import { launchInCity, signInThroughApp } from './support/shopperSteps';
+
+test.beforeEach(async ({ page, server }) => {
+  await launchInCity(page);
+  await signInThroughApp(page, server);
+});
+
+test('acceptance check 10: a cart of two pharmacies makes two submitted orders', async ({
+  page,
+  server,
+}) => {
+  const { ibuprofen, amoxicillin, pharmacies } = await createStockedCity(server);
+  await addToCart(page, ibuprofen, pharmacies[0], 3);
+  await addToCart(page, amoxicillin, pharmacies[1]);
+  await openCart(page);
+  await expect(page.getByTestId('cart-group').first()).toContainText('59,97 ₽');
+  await expectAccessiblePage(page);
+
+  await submitCart(page);
+
+  await expect(page.getByRole('heading', { name: 'Заказы оформлены' })).toBeVisible();
+  const orderCards = page.getByTestId('pickup-order');
+  await expect(orderCards).toHaveText([/Ждёт подтверждения/, /Ждёт подтверждения/]);
+  await expect(orderCards.filter({ hasText: 'Ибупрофен' })).toContainText('59,97 ₽');
+  expect(await listCounterOrders(server, pharmacies)).toMatchObject([
+    { status: 'submitted', total: 59.97 },
+    { status: 'submitted', total: 150 },
+  ]);
+  await expectAccessiblePage(page);
+});
+
+test('a success, a 409 and a dropped reply end in exactly three orders', async ({
+  page,
+  server,
+}) => {
+  const { ibuprofen, pharmacies, uploadStock } = await createStockedCity(server);
+  const [, refusingPharmacy, droppedPharmacy] = pharmacies;
+  for (const pharmacy of pharmacies) await addToCart(page, ibuprofen, pharmacy, 2);
+  await openCart(page);
+  await uploadStock(refusingPharmacy, { quantity: 1, priceRoubles: 25 });
+  await page.route('**/v1/orders/*/settle', (route) => route.abort());
+  await page.route('**/v1/orders', async (route) => {
+    if (route.request().postDataJSON()?.pharmacyId !== droppedPharmacy.id) return route.fallback();
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+
+  await submitCart(page);
+  await expect(page.getByText('Уже оформлено')).toBeVisible();
+  await expect(page.getByTestId('cart-group')).toHaveText([
+    /Осталась только 1 упаковка.*было 19,99\s₽, стало 25\s₽/,
+    /Пока неизвестно, оформлен ли заказ/,
+  ]);
+  await expectAccessiblePage(page);
+
+  // The app is closed before settling is unblocked, so only the next launch can settle.
+  await page.goto('about:blank');
+  await page.unrouteAll();
+  await page.goto('/cart');
+  await expect(page.getByTestId('cart-group')).toHaveCount(1);
+  await page.getByRole('button', { name: 'Взять 1' }).click();
+  await page.getByRole('button', { name: 'Принять цену' }).click();
+  await page.getByRole('button', { name: 'Забронировать' }).click();
+
+  await expect(page.getByTestId('pickup-order')).toHaveCount(3);
+  expect(await listCounterOrders(server, pharmacies)).toMatchObject([
+    { total: 39.98 },
+    { total: 25 },
+    { total: 39.98 },
+  ]);
+  expect(await findHeldMismatches(server)).toEqual([]);
+});
