@@ -1,6 +1,7 @@
 import { registerAccountRoutes } from './accounts/routes';
 import { createCatalogueCache } from './catalogue/catalogueCache';
 import { registerCatalogueRoutes } from './catalogue/routes';
+import { registerCounterMiddleware } from './counter/pageMiddleware';
 import { registerCounterRoutes } from './counter/routes';
 import type { ServerDependencies } from './dependencies';
 import { registerErrorHandlers } from './http/errorHandling';
@@ -27,6 +28,8 @@ export function createApp(serverDependencies: ServerDependencies): Router {
   };
   const router = createRouter();
   registerErrorHandlers(router, logger);
+  // Comes before the body limit, so that its refusal is rendered as a page too.
+  registerCounterMiddleware(router);
   router.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', limitBodySize);
 
   registerHealthRoute(router, db);

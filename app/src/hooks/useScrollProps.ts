@@ -1,5 +1,10 @@
 import { useRef } from 'react';
-import type { NativeScrollEvent, NativeSyntheticEvent, ScrollViewProps } from 'react-native';
+import {
+  Keyboard,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setTabBarHidden } from '../store/tabBarStore';
 import { CART_CAPSULE_HEIGHT, spacing, TAB_BAR_HEIGHT } from '../theme';
@@ -16,7 +21,11 @@ export type BottomOverlay = keyof typeof OVERLAY_HEIGHTS;
 
 type ScrollProps = Pick<
   ScrollViewProps,
-  'contentContainerStyle' | 'keyboardShouldPersistTaps' | 'onScroll' | 'scrollEventThrottle'
+  | 'contentContainerStyle'
+  | 'keyboardShouldPersistTaps'
+  | 'onScroll'
+  | 'onScrollBeginDrag'
+  | 'scrollEventThrottle'
 >;
 
 const DIRECTION_THRESHOLD = 24;
@@ -37,6 +46,7 @@ export function useScrollProps(overlay: BottomOverlay = 'none'): ScrollProps {
 
   return {
     keyboardShouldPersistTaps: 'handled',
+    onScrollBeginDrag: () => Keyboard.dismiss(),
     scrollEventThrottle: 16,
     onScroll: overlay === 'tabBar' ? updateTabBar : undefined,
     contentContainerStyle: {

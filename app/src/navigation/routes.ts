@@ -21,7 +21,7 @@ export type StackRoutes = {
   Cart: undefined;
   /** Plans for the list, or for the cart when `listId` is absent. */
   Plans: { listId?: string } | undefined;
-  Pickup: { checkoutId: string };
+  Pickup: { checkoutId: string; isJustPlaced?: boolean };
   MyOrders: undefined;
   Order: { orderId: string };
   SignIn: undefined;

@@ -34,7 +34,10 @@ async function clearAccountData(): Promise<void> {
   // A pending undo would restore the previous account's data.
   hideSnackbar();
   queryClient.removeQueries({ type: 'inactive' });
-  await resetAccountStores();
+  const storesReset = resetAccountStores();
+  // The owner changes in the same tick, so a late response fails its owner check.
+  useSessionStore.resetState();
+  await storesReset;
 }
 
 export async function startSession(
@@ -51,9 +54,7 @@ export async function startSession(
 /** Forgets the session and its data on this phone. Revoke the token on the server first. */
 export async function endSession(tokenStore: TokenStore): Promise<void> {
   await tokenStore.deleteToken();
-  const clearing = clearAccountData();
-  useSessionStore.resetState();
-  await clearing;
+  await clearAccountData();
 }
 
 /** Handles a 401. The account's data stays, for when the same account signs in again. */

@@ -13,8 +13,8 @@ import { Row } from '../layout/Row';
 
 interface Props {
   query: QueryStatus;
-  /** Epoch milliseconds at which the shown data was received. */
-  savedAt: number;
+  /** Epoch milliseconds at which the shown data was received, if known. */
+  savedAt?: number;
 }
 
 /** Goes under the header of a screen that shows data. Visible while that data cannot be refreshed. */
@@ -34,7 +34,9 @@ export function SavedDataBanner({ query, savedAt }: Props): ReactElement | null 
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         style={styles.text}
       >
-        {t('savedData', { time: formatCityDateTime(new Date(savedAt), utcOffsetMinutes) })}
+        {savedAt === undefined
+          ? t('savedData')
+          : t('savedDataFrom', { time: formatCityDateTime(new Date(savedAt), utcOffsetMinutes) })}
       </Text>
       <IconButton
         icon="refresh"

@@ -12,11 +12,13 @@ import { ModalFrame } from './ModalFrame';
 interface Props {
   title: string;
   onClose: () => void;
+  /** A change scrolls the sheet back to its top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
 /** Open while mounted. iOS shows one modal at a time, so unmount one before mounting the next. */
-export function Sheet({ title, onClose, children }: Props): ReactElement {
+export function Sheet({ title, onClose, contentKey, children }: Props): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const translateY = useTransitionValue(0, 240);
@@ -30,6 +32,7 @@ export function Sheet({ title, onClose, children }: Props): ReactElement {
           <IconButton icon="close" color="textSecondary" label={t('close')} onPress={onClose} />
         </Row>
         <ScrollView
+          key={contentKey}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >

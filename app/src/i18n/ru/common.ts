@@ -7,7 +7,8 @@ export const common = {
   retry: 'Повторить',
   undo: 'Вернуть',
   loading: 'Загрузка',
-  savedData: 'Сохранённые данные от {{time}}',
+  savedData: 'Сохранённые данные',
+  savedDataFrom: 'Сохранённые данные от {{time}}',
   tabs: { Search: 'Поиск', Favourites: 'Избранное', Lists: 'Списки', Account: 'Профиль' },
   stepper: {
     increase: 'Больше: {{itemName}}',
