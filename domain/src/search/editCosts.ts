@@ -18,20 +18,19 @@ const SIMILAR_SOUNDS = 'ао ая еиэ ея ий иы ую бп вф гк гх
 
 export const SILENT_LETTER_CODES = listLetterCodes('ьъй');
 
-const SIMILAR_CODES_BY_CODE = new Map<number, number[]>();
-for (const codes of SIMILAR_SOUNDS.map(listLetterCodes)) {
-  for (const code of codes) {
-    const otherCodes = codes.filter((otherCode) => otherCode !== code);
-    SIMILAR_CODES_BY_CODE.set(code, [...getSimilarLetterCodes(code), ...otherCodes]);
-  }
-}
+/** Covers every letter code that a folded word can contain. */
+const SIMILAR_CODES_BY_CODE = Array.from({ length: 'я'.charCodeAt(0) + 1 }, (_, letterCode) => {
+  const letter = String.fromCharCode(letterCode);
+  const groups = SIMILAR_SOUNDS.filter((group) => group.includes(letter));
+  return listLetterCodes(groups.join('').replaceAll(letter, ''));
+});
 
 function listLetterCodes(letters: string): number[] {
   return Array.from(letters, (letter) => letter.charCodeAt(0));
 }
 
 export function getSimilarLetterCodes(letterCode: number): number[] {
-  return SIMILAR_CODES_BY_CODE.get(letterCode) ?? [];
+  return SIMILAR_CODES_BY_CODE[letterCode];
 }
 
 export function getCostLimit(wordLength: number): number {

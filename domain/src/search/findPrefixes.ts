@@ -65,7 +65,7 @@ function followSoundEdits(
 
   // A doubled or silent letter added.
   const typedCode = word.charCodeAt(index);
-  if (typedCode === node.letterCode || SILENT_LETTER_CODES.some((code) => code === typedCode)) {
+  if (typedCode === node.letterCode || SILENT_LETTER_CODES.includes(typedCode)) {
     followWord(traversal, node, index + 1, cost, remainingEdits);
   }
   for (const letterCode of getSimilarLetterCodes(typedCode)) {

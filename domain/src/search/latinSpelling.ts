@@ -44,6 +44,7 @@ const INTERNATIONAL_RULES: SpellingRule[] = [
   // Latin and English endings that the Russian name lacks.
   [/(...)ium$/, '$1ий'],
   [/(...a)ge$/, '$1ж'],
+  [/(...[ao])se$/, '$1за'],
   [/(...[^aeiou])(e|um)$/, '$1'],
 ];
 

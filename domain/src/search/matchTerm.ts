@@ -25,10 +25,12 @@ export interface TermMatch extends TextRange {
 export function findTermPrefixes(tree: PrefixTree, term: Term, maxCost: number): TermPrefix[] {
   const prefixes: TermPrefix[] = [];
   for (const { text, cost: readingCost } of term.readings) {
-    // Text with digits is never corrected: another number is another medicine.
-    const maxEditCost = /\d/.test(text) ? 0 : Math.min(maxCost, getCostLimit(text.length));
+    // Only Cyrillic readings are corrected, and never digits: another number is another medicine.
+    const maxEditCost = /[\da-z]/.test(text) ? 0 : Math.min(maxCost, getCostLimit(text.length));
     const costLimit = Math.max(maxEditCost, SOUND_COST);
     for (const { node, editCost, isStem } of findPrefixes(tree, text, maxEditCost)) {
+      // Edits can shorten a word to a prefix that is too short to be corrected.
+      if (editCost > 0 && getCostLimit(node.depth) === 0) continue;
       prefixes.push({ node, editCost, isStem, term, readingCost, costLimit });
     }
   }

@@ -17,6 +17,8 @@ const TOKEN_PATTERN = new RegExp(`${QUANTITY_PATTERN.source}|[a-zа-я]\\d+|р-�
 const FILLER_PATTERN =
   / (?:в|с|для|от|по)(?= [а-я]{3})| по(?= \d)| для$|\/[\d., ]*(?:мл|г|доза)(?![а-я])/g;
 
+/** Bounds the work for one query. A longer name still matches through `joinedTerm`. */
+const MAX_TOKEN_COUNT = 12;
 /** Shorter words, such as «с» in «витамин с», must match: they tell medicines apart. */
 const MIN_OPTIONAL_WORD_LENGTH = 3;
 /** A shorter all-Latin query, such as "pa" or "kapo", consists of homoglyphs by chance. */
@@ -80,7 +82,7 @@ export function parseQuery(foldedText: string, catalogueFormPrefixes: Set<string
   const wordTerms: Term[] = [];
   const qualifiers: Qualifier[] = [];
   const significantText = removeAcidSuffix(foldedText).replace(FILLER_PATTERN, '');
-  for (const match of significantText.matchAll(TOKEN_PATTERN)) {
+  for (const match of [...significantText.matchAll(TOKEN_PATTERN)].slice(0, MAX_TOKEN_COUNT)) {
     const [token, , digits] = match;
     if (digits) {
       const letters = digits.replace(/\D/g, '');

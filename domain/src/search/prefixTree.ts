@@ -5,7 +5,9 @@ export interface PrefixNode {
   depth: number;
   start: number;
   end: number;
-  /** A Bloom filter of the children's letters, which rejects most lookups without reading them. */
+  /** Parallel to `children`. */
+  childLetterCodes: number[];
+  /** A Bloom filter of `childLetterCodes`, which rejects most lookups without reading them. */
   childLetterMask: number;
   children: PrefixNode[] | undefined;
 }
@@ -22,7 +24,7 @@ export function compareByCodeUnits(left: string, right: string): number {
 }
 
 function getLetterBit(letterCode: number): number {
-  return 1 << (letterCode % 32);
+  return 1 << (letterCode & 31);
 }
 
 function createNode(
@@ -31,12 +33,15 @@ function createNode(
   start: number,
   end: number,
 ): PrefixNode {
-  let childLetterMask = 0;
+  const childLetterCodes: number[] = [];
   for (const { key } of entries.slice(start, end)) {
-    if (key.length > depth) childLetterMask |= getLetterBit(key.charCodeAt(depth));
+    if (key.length > depth && key.charCodeAt(depth) !== childLetterCodes.at(-1)) {
+      childLetterCodes.push(key.charCodeAt(depth));
+    }
   }
+  const childLetterMask = childLetterCodes.reduce((mask, code) => mask | getLetterBit(code), 0);
   const letterCode = depth === 0 ? 0 : entries[start].key.charCodeAt(depth - 1);
-  return { letterCode, depth, start, end, childLetterMask, children: undefined };
+  return { letterCode, depth, start, end, childLetterCodes, childLetterMask, children: undefined };
 }
 
 function createChildren({ entries }: PrefixTree, parent: PrefixNode): PrefixNode[] {
@@ -71,5 +76,7 @@ export function findChild(
   letterCode: number,
 ): PrefixNode | undefined {
   if ((node.childLetterMask & getLetterBit(letterCode)) === 0) return undefined;
-  return getChildren(tree, node).find((child) => child.letterCode === letterCode);
+  const children = getChildren(tree, node);
+  const index = node.childLetterCodes.indexOf(letterCode);
+  return index < 0 ? undefined : children[index];
 }

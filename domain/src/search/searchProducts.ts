@@ -17,6 +17,7 @@ import { foldCase } from './searchText';
 import type { StockLookup } from './stockLookup';
 
 const BY_EAR_MAX_COST = 2 * SOUND_COST;
+const LAST_PASS_MAX_COST = 2 * WRONG_LETTER_COST;
 /** Shorter words alone, as in «ко-т», occur in thousands of names and match only in order. */
 const MIN_SELECTIVE_WORD_LENGTH = 3;
 const MIN_STANDALONE_WORD_LENGTH = 4;
@@ -25,17 +26,19 @@ const MIN_STANDALONE_WORD_LENGTH = 4;
 const CYRILLIC_QUERY_PASSES = [
   { isLayoutSwitched: false, maxCost: 0 },
   { isLayoutSwitched: false, maxCost: BY_EAR_MAX_COST },
+  { isLayoutSwitched: false, maxCost: SLIP_COST },
   { isLayoutSwitched: false, maxCost: WRONG_LETTER_COST },
   { isLayoutSwitched: true, maxCost: SOUND_COST },
-  { isLayoutSwitched: false, maxCost: 2 * WRONG_LETTER_COST },
+  { isLayoutSwitched: false, maxCost: LAST_PASS_MAX_COST },
 ];
 const LATIN_QUERY_PASSES = [
   { isLayoutSwitched: false, maxCost: 0 },
   { isLayoutSwitched: true, maxCost: 0 },
   { isLayoutSwitched: false, maxCost: BY_EAR_MAX_COST },
+  { isLayoutSwitched: false, maxCost: SLIP_COST },
   { isLayoutSwitched: false, maxCost: WRONG_LETTER_COST },
   { isLayoutSwitched: true, maxCost: SLIP_COST },
-  { isLayoutSwitched: false, maxCost: 2 * WRONG_LETTER_COST },
+  { isLayoutSwitched: false, maxCost: LAST_PASS_MAX_COST },
 ];
 
 function rankProducts(
