@@ -33,7 +33,6 @@ export const offers = {
     otherOffers_few: 'Ещё {{count}} варианта',
     otherOffers_many: 'Ещё {{count}} вариантов',
     otherOffers_other: 'Ещё {{count}} варианта',
-    otherOffersLabel: '{{stock}}. {{otherOffers}}: {{name}}, {{address}}',
   },
   makers: {
     title: 'Производитель',

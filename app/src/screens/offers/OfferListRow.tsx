@@ -1,17 +1,16 @@
 import type { Pack } from '@medunitsa/domain/contract/catalogue';
 import type { OfferRow } from '@medunitsa/domain/offers/offerRows';
-import { isPriceStale } from '@medunitsa/domain/offers/staleness';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Tag } from '../../components/common/Tag';
 import { PharmacyHeading } from '../../components/pharmacies/PharmacyHeading';
-import { useNow } from '../../hooks/useNow';
 import { palette, spacing } from '../../theme';
 import { OfferActions } from './OfferActions';
-import { OfferMaker } from './OfferMaker';
+import { OfferStock } from './OfferStock';
 import { OfferPrice } from './OfferPrice';
 import { OtherOfferLine } from './OtherOfferLine';
+import { useTextColumnStyle } from './useTextColumnStyle';
 
 interface Props {
   row: OfferRow;
@@ -37,24 +36,23 @@ export const OfferListRow = memo(function OfferListRow({
 }: Props): ReactElement {
   const { t } = useTranslation('offers');
   const { pharmacy, offer } = row;
-  const isStale = isPriceStale(offer.updatedAt, useNow());
+  const pharmacyStyle = useTextColumnStyle(160);
   return (
     <View testID="offer-row" style={styles.row}>
-      {(isCheapest || isNearest || isStale) && (
-        <View style={styles.tags}>
-          {isCheapest && <Tag tone="success" label={t('row.cheapest')} />}
-          {isNearest && <Tag tone="info" label={t('row.nearest')} />}
-          {isStale && <Tag tone="warning" label={t('row.stale')} />}
-        </View>
-      )}
       <View style={styles.line}>
-        <View style={styles.pharmacy}>
+        <View style={pharmacyStyle}>
           <PharmacyHeading pharmacy={pharmacy} distanceLabel={distanceLabel} />
         </View>
-        <OfferPrice price={offer.price} pack={pack} />
+        <View style={styles.price}>
+          <View style={styles.tags}>
+            {isCheapest && <Tag tone="success" label={t('row.cheapest')} />}
+            {isNearest && <Tag tone="info" label={t('row.nearest')} />}
+          </View>
+          <OfferPrice price={offer.price} pack={pack} />
+        </View>
       </View>
       <View style={styles.line}>
-        <OfferMaker
+        <OfferStock
           row={row}
           pack={pack}
           isExpanded={isExpanded}
@@ -78,17 +76,18 @@ export const OfferListRow = memo(function OfferListRow({
 const styles = StyleSheet.create({
   row: {
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
     borderTopWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  pharmacy: { flexGrow: 1, flexBasis: 180 },
+  price: { alignItems: 'flex-end', paddingBottom: 2 },
+  tags: { gap: 2 },
 });

@@ -9,23 +9,22 @@ import { PillRow } from '../../components/filters/PillRow';
 import { AnaloguesPill } from '../../components/medicines/AnaloguesPill';
 import { PrescriptionTag } from '../../components/medicines/PrescriptionTag';
 import { spacing } from '../../theme';
+import { PriceRangeText } from './PriceRangeText';
+import { useTextColumnStyle } from './useTextColumnStyle';
 
-export function OfferSummaryLine({
-  pack,
-  summary,
-}: {
+interface Props {
   pack: Pack;
   summary: OfferSummary;
-}): ReactElement {
+}
+
+export function OfferSummaryLine({ pack, summary }: Props): ReactElement {
   const { t } = useTranslation('offers', { keyPrefix: 'summary' });
+  const columnStyle = useTextColumnStyle(180);
   const { nearestOpen, pharmacyCount } = summary;
-  const lowest = formatRoubles(summary.lowestPrice);
-  const highest = formatRoubles(summary.highestPrice);
-  const prices = lowest === highest ? lowest : t('priceRange', { lowest, highest });
   return (
-    <PillRow>
-      <View style={styles.text}>
-        <Text weight="semibold">{t('prices', { prices, count: pharmacyCount })}</Text>
+    <PillRow style={styles.line}>
+      <View style={columnStyle}>
+        <PriceRangeText summary={summary} />
         {nearestOpen && pharmacyCount > 1 && (
           <Text variant="caption" color="textSecondary">
             {nearestOpen.extraCost > 0
@@ -41,5 +40,5 @@ export function OfferSummaryLine({
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexBasis: 180, paddingVertical: spacing.xs },
+  line: { paddingBottom: spacing.sm },
 });

@@ -51,7 +51,11 @@ export function OffersContent({ packOffers, cheaperPack, refetch }: Props): Reac
   );
   return (
     <>
-      <OffersToolbar isMapShown={isMapShown} onToggleMap={() => setIsMapShown(!isMapShown)}>
+      <OffersToolbar
+        summary={summary}
+        isMapShown={isMapShown}
+        onToggleMap={() => setIsMapShown(!isMapShown)}
+      >
         {isMapShown && filterPills}
       </OffersToolbar>
       {isMapShown && rows.length > 0 ? (

@@ -9,6 +9,7 @@ import { Row } from '../../components/layout/Row';
 import { palette, spacing } from '../../theme';
 import { formatMakerStock } from './formatMakerStock';
 import { OfferPrice } from './OfferPrice';
+import { useTextColumnStyle } from './useTextColumnStyle';
 
 interface Props {
   pharmacy: Pharmacy;
@@ -17,13 +18,16 @@ interface Props {
 }
 
 export function OtherOfferLine({ pharmacy, pack, offer }: Props): ReactElement {
+  const makerStyle = useTextColumnStyle(100);
   return (
     <Row testID="other-offer" wraps justify="flex-end" style={styles.line}>
-      <Text variant="caption" style={styles.maker}>
+      <Text variant="caption" style={makerStyle}>
         {formatMakerStock(pack, offer)}
       </Text>
-      <OfferPrice price={offer.price} pack={pack} />
-      <AddToCartControl pharmacy={pharmacy} pack={pack} offer={offer} />
+      <Row wraps justify="flex-end" style={styles.purchase}>
+        <OfferPrice price={offer.price} pack={pack} />
+        <AddToCartControl pharmacy={pharmacy} pack={pack} offer={offer} />
+      </Row>
     </Row>
   );
 }
@@ -35,5 +39,5 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderColor: palette.brandBorder,
   },
-  maker: { flexGrow: 1, flexBasis: 100 },
+  purchase: { maxWidth: '100%' },
 });

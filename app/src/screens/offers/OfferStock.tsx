@@ -1,5 +1,6 @@
 import type { Pack } from '@medunitsa/domain/contract/catalogue';
 import type { OfferRow } from '@medunitsa/domain/offers/offerRows';
+import { isPriceStale } from '@medunitsa/domain/offers/staleness';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +8,9 @@ import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Row } from '../../components/layout/Row';
+import { useNow } from '../../hooks/useNow';
 import { formatMakerStock } from './formatMakerStock';
+import { useTextColumnStyle } from './useTextColumnStyle';
 
 interface Props {
   row: OfferRow;
@@ -16,23 +19,34 @@ interface Props {
   onToggle: () => void;
 }
 
-/** Names the row's maker and quantity. A button when the pharmacy has other makers too. */
-export function OfferMaker({ row, pack, isExpanded, onToggle }: Props): ReactElement {
+/** The row's maker, quantity and stale warning. A button when the pharmacy has other makers too. */
+export function OfferStock({ row, pack, isExpanded, onToggle }: Props): ReactElement {
   const { t } = useTranslation('offers');
+  const style = [useTextColumnStyle(120), styles.container];
+  const staleWarning = isPriceStale(row.offer.updatedAt, useNow()) ? t('row.stale') : null;
   const stock = formatMakerStock(pack, row.offer);
-  const stockText = <Text variant="caption">{stock}</Text>;
-  if (row.otherOffers.length === 0) return <View style={styles.container}>{stockText}</View>;
+  const stockLines = (
+    <>
+      {staleWarning !== null && (
+        <Text variant="caption" weight="medium" color="warning">
+          {staleWarning}
+        </Text>
+      )}
+      <Text variant="caption">{stock}</Text>
+    </>
+  );
+  if (row.otherOffers.length === 0) return <View style={style}>{stockLines}</View>;
 
   const { name, address } = row.pharmacy;
   const otherOffers = t('row.otherOffers', { count: row.otherOffers.length });
   return (
     <Touchable
-      aria-label={t('row.otherOffersLabel', { stock, otherOffers, name, address })}
+      aria-label={[staleWarning, stock, otherOffers, name, address].filter(Boolean).join(', ')}
       aria-expanded={isExpanded}
       onPress={onToggle}
-      style={styles.container}
+      style={style}
     >
-      {stockText}
+      {stockLines}
       <Row gap="xs">
         <Text variant="caption" weight="medium" color="brand" style={styles.link}>
           {otherOffers}
@@ -44,6 +58,6 @@ export function OfferMaker({ row, pack, isExpanded, onToggle }: Props): ReactEle
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, flexBasis: 140, justifyContent: 'center' },
+  container: { justifyContent: 'center' },
   link: { flexShrink: 1 },
 });
