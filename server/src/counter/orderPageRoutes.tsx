@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import { orderNumberSchema, statusRequestSchema } from '@medunitsa/domain/contract/counter';
 import { uuidSchema } from '@medunitsa/domain/contract/primitives';
 import type { Context } from 'hono';

@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import { problemSchema } from '@medunitsa/domain/contract/problem';
 import type { MiddlewareHandler } from 'hono';
 import { csrf } from 'hono/csrf';
@@ -35,6 +34,7 @@ const renderProblemPage: MiddlewareHandler = async (c, next) => {
   c.res = await c.html(<ErrorPage detail={detail} />, status as ContentfulStatusCode);
 };
 
+/** Register it before any middleware that can refuse a request, such as the body limit. */
 export function registerCounterMiddleware(router: Router): void {
   router.use('/counter/*', setSecurityHeaders, forbidCaching, renderProblemPage, csrf());
 }

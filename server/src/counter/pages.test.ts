@@ -95,3 +95,8 @@ test('a long section is truncated unless all orders are requested', async () => 
   expect(await countCards('/counter')).toBe(MAX_SECTION_ORDER_COUNT);
   expect(await countCards('/counter?all=true')).toBe(orderCount);
 });
+
+test('a body past the size limit gets an error page', async () => {
+  const response = await postForm({}, '/counter/session', { key: 'a'.repeat(200_000) });
+  expect(response).toMatchObject({ status: 413, body: expect.stringContaining('больше 128 КБ') });
+});

@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import { pharmacyIdSchema } from '@medunitsa/domain/contract/primitives';
 import { z } from 'zod';
 import type { RouteDependencies } from '../http/routeDependencies';

@@ -3,7 +3,6 @@ import type { Router } from '../http/router';
 import { registerCounterApiRoutes } from './apiRoutes';
 import { registerAssetRoutes } from './assetRoutes';
 import { registerOrderPageRoutes } from './orderPageRoutes';
-import { registerCounterMiddleware } from './pageMiddleware';
 import { registerPharmacyPageRoutes } from './pharmacyPageRoutes';
 import { registerSessionRoutes } from './sessionRoutes';
 import { registerStockPageRoutes } from './stockPageRoutes';
@@ -11,7 +10,6 @@ import { registerStockPageRoutes } from './stockPageRoutes';
 export function registerCounterRoutes(router: Router, dependencies: RouteDependencies): void {
   registerCounterApiRoutes(router, dependencies);
 
-  registerCounterMiddleware(router);
   registerAssetRoutes(router);
   registerSessionRoutes(router, dependencies.db);
   registerOrderPageRoutes(router, dependencies);

@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { MiddlewareHandler } from 'hono';
 import { z } from 'zod';
 import type { Database } from '../db/database';

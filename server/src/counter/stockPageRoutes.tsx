@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import { ProblemError } from '@medunitsa/domain/contract/problem';
 import type { Context } from 'hono';
 import { getCookie, setCookie } from 'hono/cookie';

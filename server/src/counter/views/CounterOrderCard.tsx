@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { CounterOrder } from '@medunitsa/domain/contract/counter';
 import type { Order, OrderState } from '@medunitsa/domain/contract/orders';
 import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';

@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import { raw } from 'hono/html';
 import type { FC, PropsWithChildren } from 'hono/jsx';
 

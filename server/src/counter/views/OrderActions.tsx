@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { StatusRequest } from '@medunitsa/domain/contract/counter';
 import { MAX_COMMENT_LENGTH } from '@medunitsa/domain/contract/limits';
 import type { Order } from '@medunitsa/domain/contract/orders';

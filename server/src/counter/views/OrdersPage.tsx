@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { FC } from 'hono/jsx';
 import type { BoardSection } from '../loadBoard';
 import type { PageScope } from '../pageScope';

@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { CounterPharmacy } from '@medunitsa/domain/contract/counter';
 import { isPriceStale } from '@medunitsa/domain/offers/staleness';
 import { formatCityDateTime } from '@medunitsa/domain/time/formatCityTime';

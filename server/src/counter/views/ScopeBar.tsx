@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { CounterPharmacy } from '@medunitsa/domain/contract/counter';
 import type { FC } from 'hono/jsx';
 import type { PageScope } from '../pageScope';

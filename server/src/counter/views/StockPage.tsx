@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { FC } from 'hono/jsx';
 import { buildPagePath } from '../pagePaths';
 import type { PageScope } from '../pageScope';

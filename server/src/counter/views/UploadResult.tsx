@@ -1,4 +1,3 @@
-/** @jsxImportSource hono/jsx */
 import type { Problem } from '@medunitsa/domain/contract/problem';
 import type { SkippedRow, StockReport } from '@medunitsa/domain/contract/stock';
 import type { FC } from 'hono/jsx';
