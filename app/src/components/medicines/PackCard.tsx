@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
   button: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   line: { rowGap: 0 },
-  title: { flexShrink: 1 },
+  title: { maxWidth: '100%' },
 });

@@ -26,5 +26,5 @@ export function ProductHeading({ pack }: { pack: Pack }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  names: { flexShrink: 1 },
+  names: { maxWidth: '100%' },
 });

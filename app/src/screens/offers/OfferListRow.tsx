@@ -44,10 +44,16 @@ export const OfferListRow = memo(function OfferListRow({
           <PharmacyHeading pharmacy={pharmacy} distanceLabel={distanceLabel} />
         </View>
         <View style={styles.price}>
-          <View style={styles.tags}>
-            {isCheapest && <Tag tone="success" label={t('row.cheapest')} />}
-            {isNearest && <Tag tone="info" label={t('row.nearest')} />}
-          </View>
+          {isCheapest && (
+            <View style={styles.tag}>
+              <Tag tone="success" label={t('row.cheapest')} />
+            </View>
+          )}
+          {isNearest && (
+            <View style={styles.tag}>
+              <Tag tone="info" label={t('row.nearest')} />
+            </View>
+          )}
           <OfferPrice price={offer.price} pack={pack} />
         </View>
       </View>
@@ -89,5 +95,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   price: { alignItems: 'flex-end', paddingBottom: 2 },
-  tags: { gap: 2 },
+  tag: { paddingTop: 2 },
 });
