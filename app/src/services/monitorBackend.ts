@@ -1,7 +1,7 @@
 import { ProblemError } from '@medunitsa/domain/contract/problem';
-import { setOffline } from '../store/connectivityStore';
 import { expireSession } from '../store/sessionStore';
 import { ConnectionError, type Backend } from './backend';
+import { reportRequestOutcome } from './healthProbe';
 import type { TokenStore } from './tokenStore';
 
 type BackendMethod = (...args: unknown[]) => Promise<unknown>;
@@ -11,10 +11,10 @@ function monitorMethod(method: BackendMethod, tokenStore: TokenStore): BackendMe
     const requestToken = await tokenStore.getToken();
     try {
       const result = await method(...args);
-      setOffline(false);
+      reportRequestOutcome({ wasAnswered: true });
       return result;
     } catch (error) {
-      if (error instanceof ConnectionError && error.failure === 'unreachable') setOffline(true);
+      reportRequestOutcome({ wasAnswered: !(error instanceof ConnectionError) });
       const isUnauthorized = error instanceof ProblemError && error.problem.status === 401;
       // A late 401 for an earlier token must not end the current session.
       if (isUnauthorized && requestToken === (await tokenStore.getToken()))

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
-import { palette, radii } from '../../theme';
+import { animationDriver, palette, radii } from '../../theme';
 import { Icon } from '../common/Icon';
 
 interface Props {
@@ -22,6 +22,7 @@ export function SwipeToDelete({ children, onDelete }: Props): ReactElement {
   return (
     <Swipeable
       renderRightActions={renderDeleteHint}
+      useNativeAnimations={animationDriver.useNativeDriver}
       rightThreshold={72}
       onSwipeableOpen={(_direction, swipeable) => {
         swipeable.close();
