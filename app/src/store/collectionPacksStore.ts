@@ -14,7 +14,7 @@ import { useCollectionsStore } from './collectionsStore';
 import { createPersistedStore } from './persistedStore';
 
 /** Cyrillic takes two bytes a character, so the value stays under 1 MB of Android's 2 MB. */
-export const MAX_STORED_CHARACTER_COUNT = 500_000;
+const MAX_STORED_CHARACTER_COUNT = 500_000;
 
 const packEntrySchema = z.object({
   pack: packSchema,

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Opens the medicine's offers and stars it. */
 export async function starMedicine(page: Page, medicine: { id: string }) {
@@ -25,4 +25,19 @@ export async function addListMedicines(page: Page, tradeNames: string[]) {
     await page.getByRole('dialog').getByTestId('pack-card').first().click();
   }
   await page.getByRole('button', { name: 'Готово' }).click();
+}
+
+/** Playwright's touchscreen only taps, so the touch events go through the DevTools protocol. */
+export async function swipeLeft(locator: Locator) {
+  await expect(locator).toBeVisible();
+  const box = await locator.boundingBox();
+  const y = box.y + box.height / 2;
+  const session = await locator.page().context().newCDPSession(locator.page());
+  await session.send('Input.dispatchTouchEvent', {
+    type: 'touchStart',
+    touchPoints: [{ x: 300, y }],
+  });
+  for (let x = 280; x >= 100; x -= 20)
+    await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x, y }] });
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
 }

@@ -2,8 +2,6 @@ import type { PackDescription } from '@medunitsa/domain/contract/catalogue';
 import type { ReactElement, ReactNode } from 'react';
 import { Text } from '../common/Text';
 import { Column } from '../layout/Column';
-import { Row } from '../layout/Row';
-import { FormIcon } from '../medicines/FormIcon';
 import { formatPackDescription } from '../medicines/packText';
 import { PrescriptionTag } from '../medicines/PrescriptionTag';
 
@@ -15,14 +13,11 @@ interface Props {
 
 export function PackSummary({ pack, children }: Props): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
-      <FormIcon form={pack.form} />
-      <Column fills gap="xs">
-        <Text variant="cardTitle">{pack.tradeName}</Text>
-        <Text color="textSecondary">{formatPackDescription(pack)}</Text>
-        {children}
-        <PrescriptionTag pack={pack} />
-      </Column>
-    </Row>
+    <Column gap="xs">
+      <Text variant="cardTitle">{pack.tradeName}</Text>
+      <Text color="textSecondary">{formatPackDescription(pack)}</Text>
+      {children}
+      <PrescriptionTag pack={pack} />
+    </Column>
   );
 }

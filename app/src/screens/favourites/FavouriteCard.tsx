@@ -7,6 +7,8 @@ import { Card } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { FavouriteButton } from '../../components/favourites/FavouriteButton';
+import { Column } from '../../components/layout/Column';
+import { FormIcon } from '../../components/medicines/FormIcon';
 import { PackCard } from '../../components/medicines/PackCard';
 import type { PackEntry } from '../../store/collectionPacksStore';
 import { useCity } from '../../store/preferencesStore';
@@ -28,11 +30,14 @@ export function FavouriteCard({ entry: { pack, pricing } }: { entry: PackEntry }
   return (
     <Card style={styles.card}>
       <Touchable onPress={openOffers} style={styles.button}>
-        <PackSummary pack={pack}>
-          <Text variant="caption" color="textSecondary">
-            {t('priceUnknown')}
-          </Text>
-        </PackSummary>
+        <FormIcon form={pack.form} />
+        <Column fills>
+          <PackSummary pack={pack}>
+            <Text variant="caption" color="textSecondary">
+              {t('priceUnknown')}
+            </Text>
+          </PackSummary>
+        </Column>
       </Touchable>
       {starButton}
     </Card>
@@ -41,5 +46,5 @@ export function FavouriteCard({ entry: { pack, pricing } }: { entry: PackEntry }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
-  button: { flex: 1, padding: spacing.md },
+  button: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
 });

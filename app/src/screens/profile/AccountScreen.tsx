@@ -98,7 +98,7 @@ export function AccountScreen(): ReactElement {
           </MenuGroup>
         )}
         <Text variant="caption" color="textSecondary" align="center">
-          {t('version', { version: Constants.expoConfig?.version })}
+          {t('version', { version: Constants.expoConfig?.version ?? '' })}
         </Text>
       </ScrollContent>
       {openModal === 'name' && account && (
