@@ -19,7 +19,9 @@ test.beforeEach(async ({ page, server }) => {
   const secondMaker = await createMedicine(server, { ...PACK_FIELDS, manufacturer: 'Озон' });
   const largePack = await createMedicine(server, { ...PACK_FIELDS, packSize: 90 });
   for (let index = 0; index < PHARMACY_COUNT; index += 1) {
-    const pharmacy = await createPharmacy(server, { lat: 55 + index / 100, hours: '08:00-21:00' });
+    // One pharmacy is always open, so the summary has its second line at any time of day.
+    const hours = index === 1 ? '24/7' : '08:00-21:00';
+    const pharmacy = await createPharmacy(server, { lat: 55 + index / 100, hours });
     await setStock(server, pharmacy, [
       { medicine: firstMaker, quantity: 12, priceRoubles: 200.5 + index },
       { medicine: secondMaker, quantity: 3, priceRoubles: 260 },

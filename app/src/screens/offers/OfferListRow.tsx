@@ -82,8 +82,7 @@ export const OfferListRow = memo(function OfferListRow({
 const styles = StyleSheet.create({
   row: {
     paddingHorizontal: spacing.lg,
-    paddingTop: 6,
-    paddingBottom: spacing.sm,
+    paddingVertical: 6,
     borderTopWidth: 1,
     borderColor: palette.border,
     backgroundColor: palette.card,
