@@ -48,9 +48,11 @@ test('a success, a 409 and a dropped reply end in exactly three orders', async (
   for (const pharmacy of pharmacies) await addToCart(page, ibuprofen, pharmacy, 2);
   await openCart(page);
   await uploadStock(refusingPharmacy, { quantity: 1, priceRoubles: 25 });
-  await page.route('**/v1/orders/*/settle', (route) => route.abort());
-  await page.route('**/v1/orders', async (route) => {
-    if (route.request().postDataJSON()?.pharmacyId !== droppedPharmacy.id) return route.fallback();
+  await page.route(/\/v1\/orders/, async (route) => {
+    const orderRequest = route.request().postDataJSON();
+    // Listing or settling would reveal the outcome before the reload.
+    if (orderRequest === null) return route.abort();
+    if (orderRequest.pharmacyId !== droppedPharmacy.id) return route.fallback();
     await route.fetch();
     await route.abort('connectionreset');
   });
@@ -79,4 +81,18 @@ test('a success, a 409 and a dropped reply end in exactly three orders', async (
     { total: 39.98 },
   ]);
   expect(await findHeldMismatches(server)).toEqual([]);
+});
+
+test('a swipe removes a cart line', async ({ page, server }) => {
+  const { ibuprofen, pharmacies } = await createStockedCity(server);
+  await addToCart(page, ibuprofen, pharmacies[0]);
+  await openCart(page);
+  const { x, y } = await page.getByTestId('cart-line').boundingBox();
+
+  await page.mouse.move(x + 250, y + 10);
+  await page.mouse.down();
+  await page.mouse.move(x + 50, y + 10, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByText('В корзине пусто')).toBeVisible();
 });

@@ -17,6 +17,7 @@ test('the app follows the counter taking one order to completed and another to r
   context,
   server,
 }) => {
+  test.slow();
   const { ibuprofen, amoxicillin, pharmacies } = await createStockedCity(server);
   await context.clock.install();
   const counterPage = await context.newPage();

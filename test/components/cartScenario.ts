@@ -1,5 +1,8 @@
+import { createDailyHours } from '@medunitsa/dev/backend/memoryFixtures';
 import { createMemoryServer } from '@medunitsa/dev/backend/memoryServer';
+import { formatCityTime } from '@medunitsa/domain/time/formatCityTime';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addHours } from 'date-fns/addHours';
 import uuid from 'react-native-uuid';
 import { ensureCartLines } from '../../app/src/store/cartStore';
 import { createTestDevice, SHOPPER_PHONE } from './testDevice';
@@ -61,6 +64,14 @@ export async function createCartScenario({ isSignedIn = true, now, ...deviceOpti
     pharmacy,
     otherPharmacy,
     uploadStock,
+    /** Makes `pharmacy` open for one hour a day, starting two hours from now. */
+    closePharmacy() {
+      const [open, close] = [2, 3].map((hours) =>
+        formatCityTime(addHours(new Date(), hours), pharmacy.utcOffsetMinutes),
+      );
+      server.updatePharmacy(pharmacy, { is24h: false, hours: createDailyHours(open, close) });
+      return { open, close };
+    },
     /** Call before `launchApp`. */
     async addToCart(selectedPharmacy = pharmacy, medicine = ibuprofen, qty = 1) {
       const { pack, offers } = await backend.getOffers(selectedPharmacy.cityId, medicine.id);

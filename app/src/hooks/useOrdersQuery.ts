@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Order } from '@medunitsa/domain/contract/orders';
 import { i18n } from '../i18n/i18n';
+import { resolveUnknownOrders } from '../services/checkout';
 import { queryClient } from '../services/queryClient';
 import { useServices } from '../services/servicesContext';
 import { saveOrders, useOrdersStore } from '../store/ordersStore';
@@ -9,10 +10,13 @@ import { showSnackbar } from '../store/snackbarStore';
 
 function announceStateChanges(receivedOrders: readonly Order[]): void {
   const savedOrders = useOrdersStore.getState().orders;
-  for (const { id, number, status } of receivedOrders) {
-    const hasChanged = savedOrders.some((saved) => saved.id === id && saved.status !== status);
-    if (hasChanged && (status === 'ready' || status === 'rejected'))
-      showSnackbar(i18n.t(`orders:stateChanged.${status}`, { number }));
+  const changedOrders = receivedOrders.filter(({ id, status }) =>
+    savedOrders.some((saved) => saved.id === id && saved.status !== status),
+  );
+  // A rejection comes last, so its message is the one that stays.
+  for (const status of ['ready', 'rejected'] as const) {
+    const order = changedOrders.find((changedOrder) => changedOrder.status === status);
+    if (order) showSnackbar(i18n.t(`orders:stateChanged.${status}`, { number: order.number }));
   }
 }
 
@@ -29,6 +33,7 @@ export function useOrdersQuery(refetchInterval: number | false = false): UseQuer
       if (getDataOwnerId() === accountId) {
         announceStateChanges(orders);
         saveOrders(orders);
+        resolveUnknownOrders(orders);
       }
       return null;
     },

@@ -12,7 +12,7 @@ import uuid from 'react-native-uuid';
 import { invalidateAccount } from '../hooks/useAccountRefresh';
 import { i18n } from '../i18n/i18n';
 import { editCart, useCartStore } from '../store/cartStore';
-import { clearInFlight, markInFlight } from '../store/inFlightStore';
+import { clearInFlight, isInFlight, markInFlight } from '../store/inFlightStore';
 import { useOrderDraftStore } from '../store/orderDraftStore';
 import { saveOrders } from '../store/ordersStore';
 import { showSnackbar } from '../store/snackbarStore';
@@ -77,14 +77,21 @@ export async function submitCart(backend: Backend, contact: OrderContact): Promi
   );
 }
 
+/** Records as placed each of `orders` whose outcome was unknown. */
+export function resolveUnknownOrders(orders: readonly Order[]): void {
+  for (const order of orders) {
+    if (!isOrderPending(order.id) || isInFlight(order.id)) continue;
+    recordPlacedOrder(order);
+    showSnackbar(i18n.t('cart:unknown.placed', { number: order.number }));
+  }
+}
+
 /** Gets the order with `orderId` or voids the id. Pass only ids from `useUnknownOrderIds`. */
 export async function settleOrder(backend: Backend, orderId: string): Promise<void> {
   const order = await backend.settleOrder(orderId);
-  if (!isOrderPending(orderId)) return;
   if (order) {
-    recordPlacedOrder(order);
-    showSnackbar(i18n.t('cart:unknown.placed', { number: order.number }));
-  } else {
+    resolveUnknownOrders([order]);
+  } else if (isOrderPending(orderId)) {
     recordFailure(orderId, { message: i18n.t('cart:unknown.notPlaced') });
     showSnackbar(i18n.t('cart:unknown.voided'));
   }

@@ -16,6 +16,10 @@ export function clearInFlight(orderId: string): void {
   }));
 }
 
+export function isInFlight(orderId: string): boolean {
+  return useInFlightStore.getState().orderIds.includes(orderId);
+}
+
 /** The pending orders whose request has ended without a definite outcome. */
 export function useUnknownOrderIds(): string[] {
   const pendingOrderIds = useCartStore(useShallow(listPendingOrderIds));

@@ -2,7 +2,6 @@ import type { OrderLine } from '@medunitsa/domain/contract/orders';
 import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';
 import { sumLineTotals } from '@medunitsa/domain/money/kopecks';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Text } from '../common/Text';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
@@ -19,24 +18,14 @@ interface Props {
 export function LineSummary({ line, children }: Props): ReactElement {
   return (
     <Column gap="xs">
-      <Row wraps align="flex-start" justify="flex-end">
-        <Column style={styles.description}>
-          <LineDescription line={line} />
-        </Column>
-        <Column>
-          <Text variant="cardTitle" align="right">
-            {formatRoubles(sumLineTotals([line]))}
-          </Text>
-          <Text variant="caption" color="textSecondary" align="right">
-            {formatQuantityAndPrice(line)}
-          </Text>
-        </Column>
-      </Row>
+      <Column>
+        <LineDescription line={line} />
+      </Column>
       {children}
+      <Row wraps gap="xs" justify="space-between">
+        <Text color="textSecondary">{formatQuantityAndPrice(line)}</Text>
+        <Text variant="cardTitle">{formatRoubles(sumLineTotals([line]))}</Text>
+      </Row>
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
-});

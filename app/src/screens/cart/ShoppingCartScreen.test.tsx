@@ -66,6 +66,25 @@ test('says that a pharmacy has stopped taking orders', async () => {
   expect(screen.getByText(/Аптека сейчас не принимает заказы/)).toBeOnTheScreen();
 });
 
+test('says when a closed pharmacy will see the order', async () => {
+  const { open } = scenario.closePharmacy();
+
+  await scenario.launchCart();
+
+  expect(screen.getByText(new RegExp(`увидит заказ .*${open}`))).toBeOnTheScreen();
+});
+
+test('withdraws the undo of a removal when the cart is submitted', async () => {
+  await scenario.addToCart(scenario.pharmacy, scenario.amoxicillin);
+  await scenario.launchCart();
+  await pressButton('Убрать из корзины: Ибупрофен');
+
+  await pressButton('Забронировать');
+
+  await screen.findByText('Заказ оформлен');
+  expect(screen.queryByRole('button', { name: 'Вернуть' })).toBeNull();
+});
+
 test('disables ordering with a message offline', async () => {
   scenario.server.setReachable(false);
 

@@ -29,10 +29,13 @@ export function OrderRow({ order }: { order: Order }): ReactElement {
         </Text>
       </Column>
       <Separator />
-      <Column gap="xs">
-        <Text weight="medium">{`${order.pharmacy.name}, ${order.pharmacy.address}`}</Text>
-        <Text color="textSecondary">{formatTradeNames(order.items)}</Text>
+      <Column>
+        <Text weight="medium">{order.pharmacy.name}</Text>
+        <Text variant="caption" color="textSecondary">
+          {order.pharmacy.address}
+        </Text>
       </Column>
+      <Text>{formatTradeNames(order.items)}</Text>
       {order.status === 'ready' && <DeadlineNotice order={order} />}
       <Row justify="space-between">
         <Text variant="section" color="brand">

@@ -70,6 +70,18 @@ test('returns the rest of a rejected order to the cart and finds the missing lin
   expect(originalGroup).toHaveTextContent(/Первая.*Ибупрофен/);
 });
 
+test('warns when the pharmacy closes before the deadline', async () => {
+  const { server, closePharmacy, placeOrder, launchApp } = await createCartScenario();
+  const { close } = closePharmacy();
+  const order = await placeOrder();
+  server.advanceOrder(order.id, 'ready', { confirm: true });
+
+  await launchApp(`/orders/${order.id}`);
+
+  expect(await screen.findByText(/аптека закроется раньше/)).toBeOnTheScreen();
+  expect(screen.getByText(new RegExp(`^Заберите до .*${close}`))).toBeOnTheScreen();
+});
+
 test('prompts after a day in confirmed', async () => {
   const { server, order, launchOrder } = await createOrderScenario({ hours: 25 });
   server.advanceOrder(order.id, 'confirmed');

@@ -43,6 +43,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
             </View>
             <Row
               wraps
+              gap="xs"
               align="baseline"
               justify="space-between"
               style={[styles.texts, hasNextStep && styles.spacedTexts]}
@@ -72,7 +73,7 @@ const styles = StyleSheet.create({
   rail: { alignItems: 'center' },
   connector: { flex: 1, width: 2, backgroundColor: palette.border },
   doneConnector: { backgroundColor: palette.success },
-  texts: { flex: 1, rowGap: 0 },
+  texts: { flex: 1 },
   spacedTexts: { paddingBottom: spacing.lg },
   state: { flexShrink: 1 },
 });

@@ -29,7 +29,7 @@ export function PlanStopSection({ stop, replacedLines }: Props): ReactElement {
   return (
     <Column gap="sm">
       <PharmacyContact pharmacy={stop.pharmacy} callSubject={{ kind: 'items', lines }} />
-      <Column gap="sm" style={styles.lines}>
+      <Column gap="md" style={styles.lines}>
         {lines.map((line, index) => {
           const { medicineId, manufacturer } = line;
           const previous = listReplacedManufacturers(replacedLines, stop.lines[index]).join(', ');
