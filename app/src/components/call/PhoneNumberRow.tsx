@@ -12,6 +12,8 @@ import { CalledMark } from './CalledMark';
 import type { CallSubject } from './callSubject';
 import { usePharmacyCall } from './usePharmacyCall';
 
+const SPACE_BEFORE_EXTENSION = / (?=\d+$)/;
+
 interface Props {
   pharmacy: Pharmacy;
   phone: PharmacyPhone;
@@ -33,7 +35,7 @@ export function PhoneNumberRow({ pharmacy, phone, subject, isMainAction }: Props
     <Row testID="phone-row" wraps>
       <Column style={styles.details}>
         <Text selectable variant="header">
-          {number}
+          {number.replace(SPACE_BEFORE_EXTENSION, '\u00A0')}
         </Text>
         <Text variant="caption" color="textSecondary">
           {description}

@@ -31,7 +31,7 @@ export function ReservePrompt({ candidate, isList }: Props): ReactElement | null
   if (isList) return <Button icon="cart-outline" label={t('addAll')} onPress={addSelections} />;
   const [{ pack, offer }] = selections;
   return (
-    <Row wraps>
+    <Row testID="reserve-prompt" wraps>
       <Text weight="medium" style={styles.prompt}>
         {t('inStockPrompt')}
       </Text>

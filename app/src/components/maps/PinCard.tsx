@@ -59,5 +59,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.card,
     boxShadow: shadows.floating,
   },
-  content: { paddingBottom: spacing.xs },
+  // The negative margin hides the row's top separator.
+  content: { marginTop: -1, paddingBottom: spacing.xs },
 });

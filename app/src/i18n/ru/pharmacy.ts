@@ -44,6 +44,10 @@ export const pharmacy = {
   phones: 'Телефоны',
   distance: '{{distance}} от вас',
   ordersNotAccepted: 'Не берёт заказы онлайн — позвоните',
+  delisted: {
+    title: 'Аптеки больше нет в справочнике',
+    text: 'Возможно, она закрылась. Ниже — последние сохранённые данные.',
+  },
   prices: {
     today: 'Цены обновлены сегодня в {{time}}',
     yesterday: 'Цены обновлены вчера в {{time}}',
