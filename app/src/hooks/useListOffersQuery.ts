@@ -5,6 +5,9 @@ import type { Backend } from '../services/backend';
 import { queryClient } from '../services/queryClient';
 import { useServices } from '../services/servicesContext';
 import { loadDirectory } from '../store/directoryStore';
+import { saveListOffers } from '../store/savedListOffersStore';
+import { getDataOwnerId } from '../store/sessionStore';
+import { useOfflineListOffers } from './useOfflineListOffers';
 
 interface ListOffersOptions {
   queryKey: unknown[];
@@ -15,8 +18,10 @@ function buildQueryOptions(backend: Backend, cityId: string, items: ListItem[]):
   return {
     queryKey: ['list-offers', cityId, items],
     async queryFn() {
+      const ownerId = getDataOwnerId();
       const reply = await backend.searchList(cityId, items);
       const pharmacies = await loadDirectory(backend, cityId, reply.directoryVersion);
+      if (ownerId === getDataOwnerId()) saveListOffers(cityId, items, reply);
       return { cityId, items: reply.items, pharmacies };
     },
   };
@@ -25,7 +30,12 @@ function buildQueryOptions(backend: Backend, cityId: string, items: ListItem[]):
 /** The city's offers of `items`, with the directory loaded. Disabled while `items` is empty. */
 export function useListOffersQuery(cityId: string, items: ListItem[]): UseQueryResult<CityOffers> {
   const { backend } = useServices();
-  return useQuery({ ...buildQueryOptions(backend, cityId, items), enabled: items.length > 0 });
+  const offlineOptions = useOfflineListOffers(cityId, items);
+  return useQuery({
+    ...buildQueryOptions(backend, cityId, items),
+    ...offlineOptions,
+    enabled: items.length > 0,
+  });
 }
 
 /** Always asks the server, sharing the request with a `useListOffersQuery` of the same items. */

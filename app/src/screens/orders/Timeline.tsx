@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   doneConnector: { backgroundColor: palette.success },
   texts: { flex: 1 },
   spacedTexts: { paddingBottom: spacing.lg },
-  state: { flexShrink: 1 },
+  state: { maxWidth: '100%' },
 });
