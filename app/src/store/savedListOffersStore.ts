@@ -1,33 +1,36 @@
-import {
-  decodeListOffers,
-  listSearchResponseSchema,
-  type ListItem,
-  type ListItemOffers,
-  type ListOffers,
-  type ListSearchResponse,
-} from '@medunitsa/domain/contract/listSearch';
-import { convertToRoubles } from '@medunitsa/domain/money/kopecks';
+import { packSchema } from '@medunitsa/domain/contract/catalogue';
+import type { ListItem, ListItemOffers, ListOffers } from '@medunitsa/domain/contract/listSearch';
 import { z } from 'zod';
 import { createPersistedStore } from './persistedStore';
 
 export const MAX_SAVED_SEARCH_COUNT = 5;
-/** An offer takes about 18 bytes in the server's columnar format. */
-export const MAX_SAVED_LIST_OFFER_COUNT = 30_000;
+/** An offer tuple takes about 22 bytes. */
+export const MAX_SAVED_LIST_OFFER_COUNT = 25_000;
 
-const savedSearchSchema = z.object({
-  key: z.string(),
-  /** Epoch milliseconds. */
-  savedAt: z.number(),
-  response: listSearchResponseSchema,
+/** An index into `pharmacies`, the medicine id, the price in kopecks and the quantity. */
+const offerTupleSchema = z.tuple([z.number(), z.string(), z.number(), z.number()]);
+
+const compactOffersSchema = z.object({
+  pharmacies: z.array(z.object({ pharmacyId: z.string(), updatedAt: z.string() })),
+  items: z.array(
+    z.object({
+      medicineId: z.string(),
+      qty: z.number(),
+      pack: packSchema,
+      offers: z.array(offerTupleSchema),
+    }),
+  ),
 });
-type SavedSearch = z.infer<typeof savedSearchSchema>;
+type CompactOffers = z.infer<typeof compactOffersSchema>;
 
 /** The latest list searches, so that plans and list results can be called from offline. */
 const useSavedListOffersStore = createPersistedStore({
   name: 'saved-list-offers',
   version: 1,
   scope: 'account',
-  schema: z.object({ searches: z.array(savedSearchSchema) }),
+  schema: z.object({
+    searches: z.array(compactOffersSchema.extend({ key: z.string(), savedAt: z.number() })),
+  }),
   initialState: { searches: [] },
 });
 
@@ -35,38 +38,44 @@ function getSearchKey(cityId: string, items: readonly ListItem[]): string {
   return JSON.stringify([cityId, items.map(({ medicineId, qty }) => [medicineId, qty])]);
 }
 
-function indexById(ids: readonly string[]): Record<string, number> {
-  return Object.fromEntries(ids.map((id, index) => [id, index]));
-}
-
-/** The inverse of `decodeListOffers`. */
-function encodeListOffers({ directoryVersion, items }: ListOffers): ListSearchResponse {
-  const offers = items.flatMap((item) => item.offers);
-  const updatedAtByPharmacyId = new Map(offers.map((offer) => [offer.pharmacyId, offer.updatedAt]));
-  const pharmacyIds = [...updatedAtByPharmacyId.keys()];
-  const pharmacyIndexes = indexById(pharmacyIds);
-  const makerIndexes = indexById(
-    items.flatMap(({ pack }) => pack.makers.map((maker) => maker.medicineId)),
+function compactOffers(items: readonly ListItemOffers[]): CompactOffers {
+  const updateTimes = new Map(
+    items.flatMap((item) => item.offers).map((offer) => [offer.pharmacyId, offer.updatedAt]),
+  );
+  const pharmacies = [...updateTimes].map(([pharmacyId, updatedAt]) => ({ pharmacyId, updatedAt }));
+  const indexById = Object.fromEntries(
+    pharmacies.map(({ pharmacyId }, index) => [pharmacyId, index]),
   );
   return {
-    directoryVersion,
-    pharmacyIds,
-    pharmacyUpdatedAt: [...updatedAtByPharmacyId.values()],
-    offers: {
-      pharmacyIndexes: offers.map((offer) => pharmacyIndexes[offer.pharmacyId]),
-      makerIndexes: offers.map((offer) => makerIndexes[offer.medicineId]),
-      pricesInRoubles: offers.map((offer) => convertToRoubles(offer.price)),
-      quantities: offers.map((offer) => offer.quantity),
-    },
-    items: items.map(({ medicineId, qty, pack }) => ({ medicineId, qty, pack })),
+    pharmacies,
+    items: items.map((item) => ({
+      ...item,
+      offers: item.offers.map((offer) => [
+        indexById[offer.pharmacyId],
+        offer.medicineId,
+        offer.price,
+        offer.quantity,
+      ]),
+    })),
   };
 }
 
-function exceedsLimits(searches: readonly SavedSearch[]): boolean {
-  const offerCount = searches.reduce(
-    (total, { response }) => total + response.offers.quantities.length,
-    0,
-  );
+function expandOffers({ pharmacies, items }: CompactOffers): ListItemOffers[] {
+  return items.map((item) => ({
+    ...item,
+    offers: item.offers.map(([pharmacyIndex, medicineId, price, quantity]) => ({
+      ...pharmacies[pharmacyIndex],
+      medicineId,
+      price,
+      quantity,
+    })),
+  }));
+}
+
+function exceedsLimits(searches: readonly CompactOffers[]): boolean {
+  const offerCount = searches
+    .flatMap((search) => search.items)
+    .reduce((total, item) => total + item.offers.length, 0);
   return searches.length > MAX_SAVED_SEARCH_COUNT || offerCount > MAX_SAVED_LIST_OFFER_COUNT;
 }
 
@@ -77,7 +86,7 @@ export function saveListOffers(
   listOffers: ListOffers,
 ): void {
   const key = getSearchKey(cityId, items);
-  const newSearch = { key, savedAt: Date.now(), response: encodeListOffers(listOffers) };
+  const newSearch = { key, savedAt: Date.now(), ...compactOffers(listOffers.items) };
   if (exceedsLimits([newSearch])) return;
   const otherSearches = useSavedListOffersStore
     .getState()
@@ -95,10 +104,5 @@ export function findSavedListOffers(
   const savedSearch = useSavedListOffersStore
     .getState()
     .searches.find((search) => search.key === key);
-  return (
-    savedSearch && {
-      items: decodeListOffers(savedSearch.response).items,
-      savedAt: savedSearch.savedAt,
-    }
-  );
+  return savedSearch && { items: expandOffers(savedSearch), savedAt: savedSearch.savedAt };
 }

@@ -4,6 +4,7 @@ import { sumLineTotals } from '@medunitsa/domain/money/kopecks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTextColumnStyle } from '../../screens/offers/useTextColumnStyle';
 import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
 import { spacing } from '../../theme';
 import { Card } from '../common/Card';
@@ -25,6 +26,7 @@ interface Props {
 /** Another pharmacy to call about the same subject. */
 export function CandidateCard({ title, emptyText, candidate, subject }: Props): ReactElement {
   const { t } = useTranslation('call');
+  const pharmacyStyle = useTextColumnStyle(130);
   const formatDistanceLabel = useDistanceFormatter();
   if (!candidate) return <Text color="textSecondary">{emptyText}</Text>;
 
@@ -39,7 +41,7 @@ export function CandidateCard({ title, emptyText, candidate, subject }: Props): 
         {title}
       </Text>
       <Row wraps justify="flex-end">
-        <Column style={styles.pharmacy}>
+        <Column style={pharmacyStyle}>
           <PharmacySummary pharmacy={pharmacy} distanceLabel={formatDistanceLabel(distanceKm)} />
         </Column>
         <Row gap="md">
@@ -67,5 +69,4 @@ export function CandidateCard({ title, emptyText, candidate, subject }: Props): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  pharmacy: { flexGrow: 1, flexBasis: 130 },
 });

@@ -2,7 +2,7 @@ import type { Pharmacy, PharmacyPhone } from '@medunitsa/domain/contract/pharmac
 import { buildTelUrl, formatPhone } from '@medunitsa/domain/phones/phoneFormats';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useTextColumnStyle } from '../../screens/offers/useTextColumnStyle';
 import { useRecentCalls } from '../../store/callHistoryStore';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
@@ -24,6 +24,7 @@ interface Props {
 /** A selectable number with its label and a button that dials it. */
 export function PhoneNumberRow({ pharmacy, phone, subject, isMainAction }: Props): ReactElement {
   const { t } = useTranslation('call');
+  const detailsStyle = useTextColumnStyle(165);
   const { dialPhone } = usePharmacyCall(pharmacy, subject);
   const latestCall = useRecentCalls().find((call) => call.telUrl === buildTelUrl(phone));
   const { name, address, utcOffsetMinutes } = pharmacy;
@@ -33,7 +34,7 @@ export function PhoneNumberRow({ pharmacy, phone, subject, isMainAction }: Props
     : t(`phoneKinds.${phone.kind}`);
   return (
     <Row testID="phone-row" wraps>
-      <Column style={styles.details}>
+      <Column style={detailsStyle}>
         <Text selectable variant="header">
           {number.replace(SPACE_BEFORE_EXTENSION, '\u00A0')}
         </Text>
@@ -60,7 +61,3 @@ export function PhoneNumberRow({ pharmacy, phone, subject, isMainAction }: Props
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { flexGrow: 1, flexBasis: 165 },
-});

@@ -1,7 +1,7 @@
 import { listCoveredSelections, type CallCandidate } from '@medunitsa/domain/calls/callTargets';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useTextColumnStyle } from '../../screens/offers/useTextColumnStyle';
 import { playTapFeedback } from '../../services/haptics';
 import { closeCallSheet } from '../../store/callSheetStore';
 import { ensureCartLines } from '../../store/cartStore';
@@ -18,6 +18,7 @@ interface Props {
 /** Adds what the call was about to the cart. Renders nothing when none of it can be ordered. */
 export function ReservePrompt({ candidate, isList }: Props): ReactElement | null {
   const { t } = useTranslation('call');
+  const promptStyle = useTextColumnStyle(160);
   const { pharmacy } = candidate;
   const selections = listCoveredSelections(candidate).filter(({ pack }) => !pack.restricted);
   if (!pharmacy.acceptsOrders || selections.length === 0) return null;
@@ -32,14 +33,10 @@ export function ReservePrompt({ candidate, isList }: Props): ReactElement | null
   const [{ pack, offer }] = selections;
   return (
     <Row testID="reserve-prompt" wraps>
-      <Text weight="medium" style={styles.prompt}>
+      <Text weight="medium" style={promptStyle}>
         {t('inStockPrompt')}
       </Text>
       <AddToCartControl pharmacy={pharmacy} pack={pack} offer={offer} />
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  prompt: { flexGrow: 1, flexBasis: 160 },
-});

@@ -11,6 +11,7 @@ import { Row } from '../../components/layout/Row';
 import { OpenStateText } from '../../components/pharmacies/OpenStateText';
 import { usePharmacyDistanceLabel } from '../../components/pharmacies/usePharmacyDistanceLabel';
 import { usePosition } from '../../store/locationStore';
+import { useTextColumnStyle } from '../offers/useTextColumnStyle';
 import { FactRow } from './FactRow';
 import { PriceAgeText } from './PriceAgeText';
 
@@ -22,13 +23,14 @@ interface Props {
 
 export function OverviewCard({ pharmacy, pricesUpdatedAt }: Props): ReactElement {
   const { t } = useTranslation('pharmacy');
+  const titleStyle = useTextColumnStyle(180);
   const distance = usePharmacyDistanceLabel(pharmacy);
   const hasPosition = usePosition() !== null;
   return (
     <Card>
-      <Row gap="md" align="flex-start">
+      <Row wraps gap="md" align="flex-start">
         <IconDisc icon="storefront-outline" size={48} />
-        <Column fills gap="xs">
+        <Column gap="xs" style={titleStyle}>
           <Text role="heading" variant="price">
             {pharmacy.name}
           </Text>
