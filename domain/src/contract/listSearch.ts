@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { convertToKopecks } from '../money/kopecks';
 import { packSchema, type Pack } from './catalogue';
 import { MAX_LINE_COUNT } from './limits';
 import type { Offer } from './offers';
@@ -16,24 +15,31 @@ export const listSearchRequestSchema = z.object({
   items: listItemsSchema.min(1, 'В списке нет ни одного лекарства'),
 });
 
-/** Parallel arrays, which are several times smaller than objects. */
-const offerColumnsSchema = z.object({
-  /** Indexes into `pharmacyIds`. */
-  pharmacyIndexes: z.array(z.number()),
-  /** Indexes into the makers of all items, concatenated in order. */
-  makerIndexes: z.array(z.number()),
-  pricesInRoubles: z.array(z.number()),
+/** One maker's offers as arrays of small integers, which gzip to about 3 bytes an offer. */
+const makerOffersSchema = z.object({
+  medicineId: medicineIdSchema,
+  /** Parallel to `pharmacyIds`; 0 where the pharmacy has no offer. */
   quantities: z.array(z.number()),
+  lowestKopecks: z.int(),
+  /** The price above `lowestKopecks` for each quantity that is not 0. */
+  extraKopecks: z.array(z.number()),
 });
+export type MakerOffers = z.infer<typeof makerOffersSchema>;
 
 export const listSearchResponseSchema = z.object({
   directoryVersion: z.int(),
   pharmacyIds: z.array(z.string()),
-  /** Parallel to `pharmacyIds`. */
-  pharmacyUpdatedAt: z.array(timestampSchema),
-  offers: offerColumnsSchema,
+  /** Parallel to `pharmacyIds`. The running sum is the Unix time of each one's last upload. */
+  updatedAtDeltasMs: z.array(z.number()),
   /** One entry for each distinct pack, in request order; lines of one pack are summed. */
-  items: z.array(z.object({ medicineId: medicineIdSchema, qty: z.int(), pack: packSchema })),
+  items: z.array(
+    z.object({
+      medicineId: medicineIdSchema,
+      qty: z.int(),
+      pack: packSchema,
+      offersByMaker: z.array(makerOffersSchema),
+    }),
+  ),
 });
 export type ListSearchResponse = z.infer<typeof listSearchResponseSchema>;
 
@@ -48,21 +54,36 @@ export interface ListOffers {
   items: ListItemOffers[];
 }
 
-export function decodeListOffers(response: ListSearchResponse): ListOffers {
-  const items = response.items.map((item): ListItemOffers => ({ ...item, offers: [] }));
-  const makers = items.flatMap((item) =>
-    item.pack.makers.map(({ medicineId }) => ({ medicineId, item })),
-  );
-  const { pharmacyIndexes, makerIndexes, pricesInRoubles, quantities } = response.offers;
-  pharmacyIndexes.forEach((pharmacyIndex, offerIndex) => {
-    const { medicineId, item } = makers[makerIndexes[offerIndex]];
-    item.offers.push({
-      pharmacyId: response.pharmacyIds[pharmacyIndex],
+function decodeMakerOffers(
+  { medicineId, quantities, lowestKopecks, extraKopecks }: MakerOffers,
+  pharmacyIds: string[],
+  updateTimes: string[],
+): Offer[] {
+  const offers: Offer[] = [];
+  quantities.forEach((quantity, pharmacyIndex) => {
+    if (quantity === 0) return;
+    offers.push({
+      pharmacyId: pharmacyIds[pharmacyIndex],
       medicineId,
-      price: convertToKopecks(pricesInRoubles[offerIndex]),
-      quantity: quantities[offerIndex],
-      updatedAt: response.pharmacyUpdatedAt[pharmacyIndex],
+      price: lowestKopecks + extraKopecks[offers.length],
+      quantity,
+      updatedAt: updateTimes[pharmacyIndex],
     });
   });
+  return offers;
+}
+
+export function decodeListOffers(response: ListSearchResponse): ListOffers {
+  let updatedAtMs = 0;
+  const updateTimes = response.updatedAtDeltasMs.map((deltaMs) => {
+    updatedAtMs += deltaMs;
+    return new Date(updatedAtMs).toISOString();
+  });
+  const items = response.items.map(({ offersByMaker, ...item }) => ({
+    ...item,
+    offers: offersByMaker.flatMap((makerOffers) =>
+      decodeMakerOffers(makerOffers, response.pharmacyIds, updateTimes),
+    ),
+  }));
   return { directoryVersion: response.directoryVersion, items };
 }

@@ -1,10 +1,12 @@
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { constants, gzip } from 'node:zlib';
 import type { Context } from 'hono';
 import { accepts } from 'hono/accepts';
 
 const gzipAsync = promisify(gzip);
 const MIN_COMPRESSED_LENGTH = 1024;
+/** Skips short matches, which cost more than they save among ids, prices and times. */
+const GZIP_OPTIONS = { strategy: constants.Z_FILTERED };
 
 /**
  * Sends already serialised JSON, gzipped when it is large. One zlib call costs several times less
@@ -20,7 +22,7 @@ export async function respondWithJsonText(c: Context, jsonText: string): Promise
   if (encoding !== 'gzip' || jsonText.length < MIN_COMPRESSED_LENGTH) {
     return c.body(jsonText, 200, headers) as never;
   }
-  return c.body(await gzipAsync(jsonText), 200, {
+  return c.body(await gzipAsync(jsonText, GZIP_OPTIONS), 200, {
     ...headers,
     'Content-Encoding': 'gzip',
   }) as never;

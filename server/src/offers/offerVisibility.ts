@@ -4,6 +4,7 @@ import { sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { offers } from '../db/schema/offers';
 import { pharmacies } from '../db/schema/pharmacies';
 
+export const availableQuantity: SQL = sql`${offers.onHand} - ${offers.held}`;
 export const hasAvailableQuantity: SQL = sql`${offers.onHand} > ${offers.held}`;
 
 /** The ISO time before which a stock upload no longer counts. */

@@ -40,6 +40,23 @@ test('list search sums the lines of one pack', async () => {
   expect(body.items).toMatchObject([{ medicineId: second.id, qty: 5 }]);
 });
 
+test("list search gives each offer its pharmacy's upload time", async () => {
+  const medicine = await createMedicine(server);
+  const expectedOffers = [];
+  for (const ageMs of [1, 86_400_999, 1500]) {
+    const pharmacy = await createPharmacy(server);
+    const uploadTime = new Date(server.clock.now().getTime() - ageMs);
+    await setStock({ db: server.db, clock: { now: () => uploadTime } }, pharmacy, [
+      { medicine, quantity: 1, priceRoubles: 10 },
+    ]);
+    expectedOffers.push({ pharmacyId: pharmacy.id, updatedAt: uploadTime.toISOString() });
+  }
+  const { body } = await searchList('novosibirsk', [{ medicineId: medicine.id, qty: 1 }]);
+  const [{ offers }] = decodeListOffers(listSearchResponseSchema.parse(body)).items;
+  const actualOffers = offers.map(({ pharmacyId, updatedAt }) => ({ pharmacyId, updatedAt }));
+  expect(new Set(actualOffers)).toEqual(new Set(expectedOffers));
+});
+
 test('list search in a city without pharmacies returns no offers', async () => {
   const medicine = await createMedicine(server);
   const { body } = await searchList('tomsk', [{ medicineId: medicine.id, qty: 1 }]);

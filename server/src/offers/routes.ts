@@ -10,8 +10,9 @@ import type { RouteDependencies } from '../http/routeDependencies';
 import type { Router } from '../http/router';
 import { cityParamsSchema } from '../regions/cityLookup';
 import { medicineParamsSchema, resolveCityScope } from './cityScope';
-import { prepareListSearchQuery } from './listSearchQuery';
-import { preparePackOffersQuery } from './packOffersQuery';
+import { listPackOffers } from './listPackOffers';
+import { searchList } from './searchList';
+import { prepareVisibleOffersQuery } from './visibleOffersQuery';
 
 const offersRoute = createRoute({
   method: 'get',
@@ -30,19 +31,20 @@ const listSearchRoute = createRoute({
 });
 
 export function registerOfferRoutes(router: Router, dependencies: RouteDependencies): void {
-  const queryPackOffers = preparePackOffersQuery(dependencies.db);
-  const queryListOffers = prepareListSearchQuery(dependencies.db);
+  const queryVisibleOffers = prepareVisibleOffersQuery(dependencies.db);
 
   router.openapi(offersRoute, async (c) => {
     const { city, id } = c.req.valid('param');
     const scope = await resolveCityScope(dependencies, city, [id]);
-    return respondWithJsonText(c, await queryPackOffers(scope, id));
+    const response = await listPackOffers(queryVisibleOffers, scope, id);
+    return respondWithJsonText(c, JSON.stringify(response));
   });
 
   router.openapi(listSearchRoute, async (c) => {
     const { items } = c.req.valid('json');
     const medicineIds = items.map((item) => item.medicineId);
     const scope = await resolveCityScope(dependencies, c.req.valid('param').city, medicineIds);
-    return respondWithJsonText(c, await queryListOffers(scope, items));
+    const response = await searchList(queryVisibleOffers, scope, items);
+    return respondWithJsonText(c, JSON.stringify(response));
   });
 }
