@@ -1,15 +1,10 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '../services/servicesContext';
 import { saveSyncReply, useCollectionsStore, useHasUnsyncedEdits } from '../store/collectionsStore';
-import { getDataOwnerId, useSessionStore, useSignedInAccount } from '../store/sessionStore';
+import { getDataOwnerId, useSignedInAccount } from '../store/sessionStore';
 
 const EDIT_DELAY_MS = 500;
 const RETRY_DELAY_MS = 20_000;
-
-/** False for an expired session too: its data may be mid-way through clearing for another account. */
-function isCurrentAccount(accountId: string | undefined): boolean {
-  return useSessionStore.getState().status === 'signed-in' && getDataOwnerId() === accountId;
-}
 
 /**
  * Syncs favourites and lists on sign-in, after edits, on foregrounding and on reconnecting. Every
@@ -28,7 +23,7 @@ export function useSyncQuery(): UseQueryResult<null> {
     async queryFn() {
       const sent = useCollectionsStore.getState().document;
       const reply = await backend.syncDocument(sent);
-      if (isCurrentAccount(accountId)) saveSyncReply(sent, reply);
+      if (getDataOwnerId() === accountId) saveSyncReply(sent, reply);
       return null;
     },
   });

@@ -56,7 +56,7 @@ export const lists = {
     inCart: 'Уже в корзине',
     ordersNotAccepted: 'Аптека не берёт заказы онлайн. В неё можно позвонить.',
     restricted: 'Строгий учёт, заказать нельзя: {{names}}',
-    noOffersTitle: 'В {{city}} этих лекарств сейчас нет',
+    noOffersTitle: 'В {{city}} этих лекарств сейчас\u00A0нет',
     noOffersDescription: 'Посмотрите аналоги с тем же действующим веществом.',
   },
 } as const;
