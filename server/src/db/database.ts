@@ -16,7 +16,31 @@ const DEFAULT_POOL_CONFIG: pg.PoolConfig = {
   lock_timeout: 10_000,
   statement_timeout: 14_000,
   idle_in_transaction_session_timeout: 30_000,
+  // PostgreSQL's own timeouts cannot end the wait for a reply from an unreachable host.
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 10_000,
 };
+
+const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;
+
+/**
+ * Drizzle's `transaction` on a pool never releases a client whose BEGIN fails, so lost connections
+ * would use up the pool. This one owns the client, and leaves only the SQL to Drizzle.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  // An instance caches its converted column names.
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (runQueries, config) => {
+    const client = await pool.connect();
+    try {
+      const clientDb = databasesByClient.get(client) ?? drizzle({ client, ...DRIZZLE_CONFIG });
+      databasesByClient.set(client, clientDb);
+      return await clientDb.transaction(runQueries, config);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export function connectDatabase(
   databaseUrl: string,
@@ -35,5 +59,7 @@ export function connectDatabase(
   // An 'error' event without a listener ends the process; the pool listens only to idle clients.
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  const db = drizzle({ client: pool, ...DRIZZLE_CONFIG });
+  db.transaction = createTransactionRunner(pool);
+  return db;
 }
