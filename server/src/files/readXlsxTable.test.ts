@@ -1,5 +1,5 @@
 import { captureProblem, createWorkbookFile } from '@medunitsa/test/support/fileFixtures';
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { readTable } from './readTable';
 
@@ -9,10 +9,11 @@ const COLUMNS = {
 };
 const HEADER = ['Название', 'Значение'];
 const SHEET = [HEADER, ['Йод', 45]];
+const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 
 async function createWorkbookWithSheetXml(sheetXml) {
   const file = await createWorkbookFile(SHEET);
-  const entries = { ...unzipSync(file.bytes), 'xl/worksheets/sheet1.xml': sheetXml };
+  const entries = { ...unzipSync(file.bytes), [SHEET_PATH]: sheetXml };
   return { ...file, bytes: zipSync(entries, { level: 1 }) };
 }
 
@@ -25,6 +26,14 @@ test.each([
 ])('converts %s to text without loss', async (_, value, expectedText) => {
   const { rows } = await readTable(await createWorkbookFile([HEADER, ['Йод', value]]), COLUMNS);
   expect(rows[0].cells.value).toBe(expectedText);
+});
+
+test('reads an error cell as its text, not as empty', async () => {
+  const sheetXml = strFromU8(unzipSync((await createWorkbookFile(SHEET)).bytes)[SHEET_PATH]);
+  const file = await createWorkbookWithSheetXml(
+    strToU8(sheetXml.replace(/<c r="B2".*?<\/c>/, '<c r="B2" t="e"><f>NA()</f><v>#N/A</v></c>')),
+  );
+  expect((await readTable(file, COLUMNS)).rows[0].cells.value).toBe('#N/A');
 });
 
 test('numbers rows as the spreadsheet does', async () => {

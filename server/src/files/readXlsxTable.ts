@@ -1,4 +1,5 @@
 import { ProblemError } from '@medunitsa/domain/contract/problem';
+import { strFromU8, strToU8, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile, { type CellValue, type Sheet } from 'read-excel-file/universal';
 import { formatUnambiguousNumber } from './parseNumber';
 import {
@@ -15,7 +16,10 @@ import {
   HEADER_SEARCH_ROW_COUNT,
   type ColumnDefinitions,
 } from './tableHeader';
-import { validateWorkbookArchive } from './validateWorkbookArchive';
+import { unpackWorkbook } from './unpackWorkbook';
+
+const ERROR_CELL_TYPE = ' t="e"';
+const TEXT_CELL_TYPE = ' t="str"';
 
 function formatCell(value: CellValue | null): string {
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#ДАТА';
@@ -23,11 +27,25 @@ function formatCell(value: CellValue | null): string {
   return normaliseCell(String(value ?? ''));
 }
 
+/**
+ * Returns the workbook with each error cell, such as #N/A, retyped as text. read-excel-file reads
+ * one as empty, which an optional column would accept as "no expiry date" or "no prescription".
+ */
+function convertErrorCellsToText(bytes: Uint8Array, entries: Unzipped): Uint8Array {
+  const convertedSheets = Object.entries(entries).flatMap(([path, content]) => {
+    const xml = path.startsWith('xl/worksheets/') ? strFromU8(content) : '';
+    if (!xml.includes(ERROR_CELL_TYPE)) return [];
+    return [[path, strToU8(xml.replaceAll(ERROR_CELL_TYPE, TEXT_CELL_TYPE))]];
+  });
+  if (convertedSheets.length === 0) return bytes;
+  return zipSync({ ...entries, ...Object.fromEntries(convertedSheets) }, { level: 0 });
+}
+
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   try {
-    await validateWorkbookArchive(bytes);
+    const entries = await unpackWorkbook(bytes);
     // The `node` entry point unpacks by streaming, without the bound of the declared sizes.
-    return await readXlsxFile(bytes);
+    return await readXlsxFile(convertErrorCellsToText(bytes, entries));
   } catch (error) {
     if (error instanceof ProblemError) throw error;
     throw createFileError('workbook-damaged', 'Книга XLSX повреждена. Сохраните её заново');

@@ -44,7 +44,7 @@ function countCells(sheetXml: string): number {
 }
 
 /** Refuses a ZIP archive that is not a workbook, or whose parsing would exhaust the memory. */
-export async function validateWorkbookArchive(bytes: Uint8Array): Promise<void> {
+export async function unpackWorkbook(bytes: Uint8Array): Promise<Unzipped> {
   const entries = await unpackArchive(bytes);
   if (!entries['xl/workbook.xml']) {
     throw createUnsupportedFormatError(entries['content.xml'] ? 'таблица ODS' : 'архив ZIP');
@@ -55,4 +55,5 @@ export async function validateWorkbookArchive(bytes: Uint8Array): Promise<void> 
   if (cellCount > MAX_CELL_COUNT) {
     throw createTooLargeError(`в ней больше ${MAX_CELL_COUNT / 1_000_000} млн ячеек`);
   }
+  return entries;
 }
