@@ -1,4 +1,5 @@
-import { execFile } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -91,6 +92,16 @@ test('issue-key refuses an unknown pharmacy', async () => {
     exitCode: 1,
     stderr: expect.stringContaining('«unknown» не найдена'),
   });
+});
+
+test('exits 0 when the reader of its output closes the pipe', async () => {
+  const { id } = await createPharmacy(server);
+  const child = spawn(process.execPath, ['--import', 'tsx', ENTRY_PATH, 'issue-key', id], {
+    env: { ...process.env, DATABASE_URL: server.databaseUrl },
+  });
+  child.stdout.destroy();
+  const [exitCode] = await once(child, 'exit');
+  expect(exitCode).toBe(0);
 });
 
 test('names DATABASE_URL when it is not set', async () => {

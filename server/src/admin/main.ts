@@ -46,6 +46,11 @@ async function runCommandLine(args: string[]): Promise<void> {
   }
 }
 
+// A reader such as `head` can close the pipe early; the command still has to finish.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+});
+
 try {
   await runCommandLine(process.argv.slice(2));
 } catch (error) {
