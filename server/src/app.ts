@@ -4,6 +4,7 @@ import { registerCatalogueRoutes } from './catalogue/routes';
 import { registerCounterMiddleware } from './counter/pageMiddleware';
 import { registerCounterRoutes } from './counter/routes';
 import type { ServerDependencies } from './dependencies';
+import { registerCacheControl } from './http/cacheControl';
 import { registerErrorHandlers } from './http/errorHandling';
 import { registerHealthRoute } from './http/healthRoute';
 import { limitBodySize } from './http/limitBodySize';
@@ -28,6 +29,7 @@ export function createApp(serverDependencies: ServerDependencies): Router {
   };
   const router = createRouter();
   registerErrorHandlers(router, logger);
+  registerCacheControl(router);
   // Comes before the body limit, so that its refusal is rendered as a page too.
   registerCounterMiddleware(router);
   router.on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', limitBodySize);

@@ -1,16 +1,15 @@
 import { ProblemError } from '@medunitsa/domain/contract/problem';
 import type { Context } from 'hono';
 import type { z } from 'zod';
+import { createValidationError } from '../http/router';
 
-/** Unlike the API's validation errors, the message names no field: people read it on a page. */
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
   const result = schema.safeParse(input);
   if (result.success) return result.data;
-  const detail = result.error.issues[0].message;
-  throw new ProblemError({ status: 400, code: 'invalid-request', detail });
+  throw createValidationError(result.error);
 }
 
 export async function readForm(c: Context): Promise<FormData> {

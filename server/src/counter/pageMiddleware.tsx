@@ -21,11 +21,6 @@ const setSecurityHeaders = secureHeaders({
   strictTransportSecurity: 'max-age=15552000',
 });
 
-const forbidCaching: MiddlewareHandler = async (c, next) => {
-  await next();
-  c.header('Cache-Control', 'no-store');
-};
-
 /** Replaces the JSON problems of the server's error handlers with a page. */
 const renderProblemPage: MiddlewareHandler = async (c, next) => {
   await next();
@@ -36,5 +31,5 @@ const renderProblemPage: MiddlewareHandler = async (c, next) => {
 
 /** Register it before any middleware that can refuse a request, such as the body limit. */
 export function registerCounterMiddleware(router: Router): void {
-  router.use('/counter/*', setSecurityHeaders, forbidCaching, renderProblemPage, csrf());
+  router.use('/counter/*', setSecurityHeaders, renderProblemPage, csrf());
 }

@@ -17,7 +17,8 @@ const signInFormSchema = z.object({ key: z.string('Введите ключ ап�
 export function requireCounterSession(db: Database): MiddlewareHandler<RouterEnv> {
   return async (c, next) => {
     const key = getCounterSessionKey(c);
-    if (!key) return c.html(<SignInPage />, c.req.path === '/counter' ? 200 : 401);
+    if (!key && c.req.path === '/counter') return c.html(<SignInPage />);
+    if (!key) return c.html(<SignInPage error="Войдите, чтобы продолжить" />, 401);
 
     const pharmacies = await findKeyPharmacies(db, key);
     if (pharmacies.length === 0) {

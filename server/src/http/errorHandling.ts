@@ -5,6 +5,7 @@ import { HTTPException } from 'hono/http-exception';
 import { routePath } from 'hono/route';
 import type { ContentfulStatusCode } from 'hono/utils/http-status';
 import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from '../db/isDatabaseUnavailable';
 import { describeError } from '../logging';
 import type { Router } from './router';
 
@@ -18,6 +19,18 @@ const MIDDLEWARE_PROBLEMS: Problem[] = [
     detail: 'Тело запроса должно быть в формате JSON',
   },
 ];
+
+const DATABASE_UNAVAILABLE_PROBLEM: Problem = {
+  status: 503,
+  code: 'database-unavailable',
+  detail: 'Сервис временно недоступен. Попробуйте ещё раз через минуту',
+};
+
+const INTERNAL_ERROR_PROBLEM: Problem = {
+  status: 500,
+  code: 'internal-error',
+  detail: 'На сервере произошёл сбой. Попробуйте ещё раз',
+};
 
 function respondWithProblem(c: Context, problem: Problem): Response {
   if (problem.retryAfterSeconds !== undefined) {
@@ -51,10 +64,9 @@ export function registerErrorHandlers(router: Router, logger: Logger): void {
       { method: c.req.method, route: routePath(c, -1), error: describeError(error) },
       'Request failed',
     );
-    return respondWithProblem(c, {
-      status: 500,
-      code: 'internal-error',
-      detail: 'На сервере произошёл сбой. Попробуйте ещё раз',
-    });
+    return respondWithProblem(
+      c,
+      isDatabaseUnavailable(error) ? DATABASE_UNAVAILABLE_PROBLEM : INTERNAL_ERROR_PROBLEM,
+    );
   });
 }

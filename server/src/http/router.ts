@@ -1,8 +1,9 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { ProblemError } from '@medunitsa/domain/contract/problem';
 import { z } from 'zod';
+import { describeIssue } from './validationMessages';
 
-z.config(z.locales.ru());
+z.config({ customError: describeIssue });
 
 export interface PharmacyReference {
   id: number;
@@ -21,8 +22,7 @@ export interface RouterEnv {
 export type Router = OpenAPIHono<RouterEnv>;
 
 export function createValidationError(error: z.ZodError): ProblemError {
-  const { path, message } = error.issues[0];
-  const detail = path.length === 0 ? message : `${message} (поле ${path.join('.')})`;
+  const detail = error.issues[0].message;
   return new ProblemError({ status: 400, code: 'invalid-request', detail });
 }
 
