@@ -1,6 +1,5 @@
 import { EventEmitter, once } from 'node:events';
-import { ACCEPTED_RESPONSE, startMockSmsGateway } from '@medunitsa/test/support/mockSmsGateway';
-import { startServerProcess } from '@medunitsa/test/support/serverProcess';
+import { ACCEPTED_RESPONSE } from '@medunitsa/test/support/mockSmsGateway';
 import {
   createChallenge,
   generatePhone,
@@ -8,37 +7,10 @@ import {
   submitCode,
   submitWrongCodes,
 } from '@medunitsa/test/support/signInRequests';
-import { createTestDatabase } from '@medunitsa/test/support/testDatabase';
-import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
+import { useDeployment } from '@medunitsa/test/support/useDeployment';
+import { beforeAll, describe, expect, test, vi } from 'vitest';
 
 const WAIT_OPTIONS = { timeout: 10_000 };
-
-/** An empty database and a mock gateway for the enclosing `describe`, which stops its processes. */
-function useDeployment() {
-  const processes = [];
-  const deployment = {
-    async startProcess(env) {
-      const { database, smsGateway } = deployment;
-      const serverProcess = await startServerProcess({
-        databaseUrl: database.url,
-        smsGateway,
-        env,
-      });
-      processes.push(serverProcess);
-      return serverProcess;
-    },
-  };
-  beforeAll(async () => {
-    deployment.database = await createTestDatabase();
-    deployment.smsGateway = await startMockSmsGateway();
-  });
-  afterAll(async () => {
-    await Promise.all(processes.map((serverProcess) => serverProcess.stopProcess('SIGKILL')));
-    await deployment.smsGateway.stopGateway();
-    await deployment.database.dropDatabase();
-  });
-  return deployment;
-}
 
 describe('two processes started together on an empty database', () => {
   const deployment = useDeployment();
