@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { packSchema, type Pack } from './catalogue';
 import { MAX_LINE_COUNT } from './limits';
 import type { Offer } from './offers';
-import { lineQuantitySchema, medicineIdSchema, timestampSchema } from './primitives';
+import { lineQuantitySchema, medicineIdSchema } from './primitives';
 
 const listItemSchema = z.object({ medicineId: medicineIdSchema, qty: lineQuantitySchema });
 export type ListItem = z.infer<typeof listItemSchema>;

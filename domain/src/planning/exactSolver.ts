@@ -1,5 +1,5 @@
 import type { CostMatrix, PharmacySelection } from './costMatrix';
-import { extendSolution, rankSinglePharmacies } from './heuristicSolver';
+import { extendSolution, rankSinglePharmacies, sumCosts } from './heuristicSolver';
 
 /** The best way found to buy one subset of the items. */
 interface Purchase {
@@ -12,62 +12,103 @@ interface Purchase {
 /** Indexed by subset: a bitmask with one bit for each item. The empty subset is never read. */
 type PurchaseTable = Purchase[];
 
-interface NormalisedMatrix {
-  pharmacies: NormalisedCosts[];
-  /** The sum of the items' lowest costs. */
-  subtractedCost: number;
+/** Any value gives the same result; those from 0.3 to 0.45 prune best. */
+const REFERENCE_COST_QUANTILE = 0.35;
+
+/**
+ * Subtracts a reference cost from each item, and puts the items whose costs vary most first. Neither
+ * changes the best selection; both tighten the bound in `findSinglePharmacyPurchases`.
+ */
+function normaliseCosts({ costs, itemCount }: CostMatrix): number[][] {
+  const columns = Array.from({ length: itemCount }, (_, itemIndex) => {
+    const column = costs.map((pharmacyCosts) => pharmacyCosts[itemIndex]);
+    const sortedColumn = new Float64Array(column).sort();
+    const referenceCost = sortedColumn[Math.floor(column.length * REFERENCE_COST_QUANTILE)];
+    const spread = column.reduce((total, cost) => total + Math.abs(cost - referenceCost), 0);
+    return { itemIndex, referenceCost, spread };
+  }).sort((first, second) => second.spread - first.spread);
+
+  return costs.map((pharmacyCosts) =>
+    columns.map(({ itemIndex, referenceCost }) => pharmacyCosts[itemIndex] - referenceCost),
+  );
 }
 
-interface NormalisedCosts {
-  itemCosts: number[];
-  /** The items for which some other pharmacy costs more. No other item can help to win a subset. */
-  competitiveItems: number;
+/** For each subset, the highest of `subsetCosts` among it and its extensions by later items. */
+function findHighestExtensionCosts(subsetCosts: readonly number[]): number[] {
+  const highestCosts = subsetCosts.slice();
+  for (let lastItemBit = subsetCosts.length >> 1; lastItemBit > 0; lastItemBit >>= 1) {
+    for (let subset = 0; subset < lastItemBit; subset++) {
+      const extensionCost = highestCosts[subset | lastItemBit];
+      if (extensionCost > highestCosts[subset]) highestCosts[subset] = extensionCost;
+    }
+  }
+  return highestCosts;
+}
+
+/** For each item, the most by which later items can lower a subset's normalised cost. */
+function sumLaterSavings(itemCosts: readonly number[]): number[] {
+  const savings = new Array<number>(itemCosts.length).fill(0);
+  for (let itemIndex = itemCosts.length - 1; itemIndex > 0; itemIndex--) {
+    savings[itemIndex - 1] = savings[itemIndex] - Math.min(itemCosts[itemIndex], 0);
+  }
+  return savings;
+}
+
+function findLowestItemCosts(costs: readonly number[][]): number[] {
+  return costs[0].map((_, itemIndex) =>
+    Math.min(...costs.map((itemCosts) => itemCosts[itemIndex])),
+  );
 }
 
 /**
- * Subtracts each item's lowest cost, and puts the items whose costs vary most first. Neither
- * changes the best selection; both tighten the bound in `findSinglePharmacyPurchases`.
+ * For each subset, the lowest cost at which it makes a plan dearer than `knownSelection`, even with
+ * every other item at its lowest cost.
  */
-function normaliseCosts({ costs, itemCount }: CostMatrix): NormalisedMatrix {
-  const columns = Array.from({ length: itemCount }, (_, itemIndex) => {
-    const column = costs.map((pharmacyCosts) => pharmacyCosts[itemIndex]);
-    const lowestCost = Math.min(...column);
-    const spread = column.reduce((total, cost) => total + cost - lowestCost, 0);
-    return { itemIndex, lowestCost, highestCost: Math.max(...column), spread };
-  }).sort((first, second) => second.spread - first.spread);
-
-  const pharmacies = costs.map((pharmacyCosts) => {
-    const normalised: NormalisedCosts = { itemCosts: [], competitiveItems: 0 };
-    columns.forEach(({ itemIndex, lowestCost, highestCost }, bitIndex) => {
-      normalised.itemCosts.push(pharmacyCosts[itemIndex] - lowestCost);
-      if (pharmacyCosts[itemIndex] < highestCost) normalised.competitiveItems |= 1 << bitIndex;
-    });
-    return normalised;
-  });
-  const subtractedCost = columns.reduce((total, column) => total + column.lowestCost, 0);
-  return { pharmacies, subtractedCost };
+function findProhibitiveCosts(
+  costs: readonly number[][],
+  knownSelection: PharmacySelection,
+): number[] {
+  const lowestItemCosts = findLowestItemCosts(costs);
+  const knownItemCosts = findLowestItemCosts(
+    knownSelection.map((pharmacyIndex) => costs[pharmacyIndex]),
+  );
+  let subsetCosts = [sumCosts(knownItemCosts) - sumCosts(lowestItemCosts) + 1];
+  for (const itemCost of lowestItemCosts) {
+    subsetCosts = subsetCosts.concat(subsetCosts.map((cost) => cost + itemCost));
+  }
+  return subsetCosts;
 }
 
 /**
  * The cheapest pharmacy for every subset; nearer pharmacies come first, so they win ties. A subset
- * that fits in no plan within `maxPlanCost` keeps its initial entry, which loses every split.
+ * that fits in no plan as cheap as `knownSelection` keeps its initial entry, which loses every split.
  */
-function findSinglePharmacyPurchases(matrix: CostMatrix, maxPlanCost: number): PurchaseTable {
+function findSinglePharmacyPurchases(
+  matrix: CostMatrix,
+  knownSelection: PharmacySelection,
+): PurchaseTable {
   const { itemCount, rows } = matrix;
   const subsetCount = 1 << itemCount;
-  const { pharmacies, subtractedCost } = normaliseCosts(matrix);
-  const lowestCosts = new Array<number>(subsetCount).fill(maxPlanCost - subtractedCost + 1);
+  const costs = normaliseCosts(matrix);
+  const prohibitiveCosts = findProhibitiveCosts(costs, knownSelection);
+  const lowestCosts = prohibitiveCosts.slice();
   const cheapestPharmacyIndexes = new Array<number>(subsetCount).fill(0);
+  let costLimits: number[] = [];
 
-  pharmacies.forEach(({ itemCosts, competitiveItems }, pharmacyIndex) => {
+  costs.forEach((itemCosts, pharmacyIndex) => {
+    // `lowestCosts` only falls, so older limits stay valid. They are renewed at powers of two.
+    if ((pharmacyIndex & (pharmacyIndex - 1)) === 0) {
+      costLimits = findHighestExtensionCosts(lowestCosts);
+    }
+    const laterSavings = sumLaterSavings(itemCosts);
+
     function extendSubset(subset: number, subsetCost: number, firstItemIndex: number): void {
       for (let itemIndex = firstItemIndex; itemIndex < itemCount; itemIndex++) {
         const extendedSubset = subset | (1 << itemIndex);
         const cost = subsetCost + itemCosts[itemIndex];
-        // If another pharmacy sells this subset and the later competitive items for `cost` or
-        // less, this pharmacy can win neither the subset nor any extension of it.
-        const laterItems = (competitiveItems >> itemIndex) << itemIndex;
-        if (cost >= lowestCosts[extendedSubset | laterItems]) continue;
+        if (cost >= prohibitiveCosts[extendedSubset]) continue;
+        // This pharmacy can win neither the subset nor any extension of it.
+        if (cost - laterSavings[itemIndex] >= costLimits[extendedSubset]) continue;
 
         if (cost < lowestCosts[extendedSubset]) {
           lowestCosts[extendedSubset] = cost;
@@ -123,8 +164,8 @@ export function findExactSelections(matrix: CostMatrix): PharmacySelection[] {
   const allItems = subsetCount - 1;
   const bestSingle = rankSinglePharmacies(matrix)[0];
   // The best pair and the best triple cost no more than any one pair does.
-  const maxPlanCost = extendSolution(matrix, bestSingle).cost;
-  const singlePurchases = findSinglePharmacyPurchases(matrix, maxPlanCost);
+  const goodPair = extendSolution(matrix, bestSingle);
+  const singlePurchases = findSinglePharmacyPurchases(matrix, goodPair.selection);
   // A remainder of `allItems` never holds the highest item, so the lower half is enough.
   const pairPurchases = Array.from({ length: subsetCount / 2 }, (_, subset) =>
     findBestSplit(subset, singlePurchases, singlePurchases),

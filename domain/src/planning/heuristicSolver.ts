@@ -45,7 +45,7 @@ function improveBySwaps(matrix: CostMatrix, solution: Solution): Solution {
   return solution;
 }
 
-function sumCosts(itemCosts: readonly number[]): number {
+export function sumCosts(itemCosts: readonly number[]): number {
   return itemCosts.reduce((total, cost) => total + cost, 0);
 }
 
