@@ -23,7 +23,7 @@ export async function listPackOffers(
   const sortedOffers = makerGroupsByPack.flat(2).sort(compareByPrice);
   // Of all key orders, this one compresses best.
   const offers = sortedOffers.map((offer) => ({
-    updatedAt: new Date(offer.pharmacy.updatedAtMs).toISOString(),
+    updatedAt: offer.pharmacy.updatedAt,
     medicineId: String(offer.medicineId),
     pharmacyId: offer.pharmacy.externalId,
     price: convertToRoubles(offer.price),

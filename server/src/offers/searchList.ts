@@ -7,13 +7,20 @@ import type {
 import type { CityScope } from './cityScope';
 import type { VisibleOffer, VisibleOffersQuery, VisiblePharmacy } from './visibleOffersQuery';
 
-/** Oldest upload first, which keeps the differences between upload times small. */
-function collectPharmacies(makerGroups: VisibleOffer[][]): VisiblePharmacy[] {
+interface Upload {
+  pharmacy: VisiblePharmacy;
+  timeMs: number;
+}
+
+/** Oldest first, which keeps the differences between upload times small. */
+function collectUploads(makerGroups: VisibleOffer[][]): Upload[] {
   const pharmacies = new Set<VisiblePharmacy>();
   for (const offers of makerGroups) {
     for (const offer of offers) pharmacies.add(offer.pharmacy);
   }
-  return [...pharmacies].sort((first, second) => first.updatedAtMs - second.updatedAtMs);
+  return [...pharmacies]
+    .map((pharmacy) => ({ pharmacy, timeMs: Date.parse(pharmacy.updatedAt) }))
+    .sort((first, second) => first.timeMs - second.timeMs);
 }
 
 function encodeMakerOffers(
@@ -45,13 +52,13 @@ export async function searchList(
   const items = mergeListItems(scope.catalogue.packIndex, requestedItems);
   const packs = items.map((item) => item.pack);
   const { directoryVersion, makerGroupsByPack } = await queryVisibleOffers(scope, packs);
-  const pharmacies = collectPharmacies(makerGroupsByPack.flat());
-  const pharmacyIndexes = new Map(pharmacies.map((pharmacy, index) => [pharmacy, index]));
+  const uploads = collectUploads(makerGroupsByPack.flat());
+  const pharmacyIndexes = new Map(uploads.map(({ pharmacy }, index) => [pharmacy, index]));
   return {
     directoryVersion,
-    pharmacyIds: pharmacies.map((pharmacy) => pharmacy.externalId),
-    updatedAtDeltasMs: pharmacies.map(
-      ({ updatedAtMs }, index) => updatedAtMs - (index > 0 ? pharmacies[index - 1].updatedAtMs : 0),
+    pharmacyIds: uploads.map(({ pharmacy }) => pharmacy.externalId),
+    updatedAtDeltasMs: uploads.map(
+      ({ timeMs }, index) => timeMs - (index > 0 ? uploads[index - 1].timeMs : 0),
     ),
     items: items.map((item, itemIndex) => ({
       ...item,

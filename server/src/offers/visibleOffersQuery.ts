@@ -18,7 +18,7 @@ import {
 export interface VisiblePharmacy {
   id: number;
   externalId: string;
-  updatedAtMs: number;
+  updatedAt: string;
 }
 
 export interface VisibleOffer {
@@ -36,7 +36,7 @@ interface VisibleOffers {
 
 export type VisibleOffersQuery = (scope: CityScope, packs: Pack[]) => Promise<VisibleOffers>;
 
-type PharmacyColumns = [ids: number[], externalIds: string[], updateTimesMs: number[]];
+type PharmacyColumns = [ids: number[], externalIds: string[], updateTimes: string[]];
 type OfferColumns = [
   pharmacyIds: number[],
   medicineIds: number[],
@@ -53,14 +53,14 @@ function aggregateColumns(...columns: SQLWrapper[]): SQL {
 /** An inner join: it drops the offers of pharmacies that are not visible. */
 function joinColumns(
   [pharmacyIds, medicineIds, prices, quantities]: OfferColumns,
-  [ids, externalIds, updateTimesMs]: PharmacyColumns,
+  [ids, externalIds, updateTimes]: PharmacyColumns,
 ): VisibleOffer[] {
   const pharmaciesById = new Map<number, VisiblePharmacy>();
   ids.forEach((id, index) => {
     pharmaciesById.set(id, {
       id,
       externalId: externalIds[index],
-      updatedAtMs: updateTimesMs[index],
+      updatedAt: updateTimes[index],
     });
   });
   const visibleOffers: VisibleOffer[] = [];
@@ -75,12 +75,11 @@ function joinColumns(
 /** One statement reads everything from one snapshot. No offer is cached, so none can be stale. */
 export function prepareVisibleOffersQuery(db: Database): VisibleOffersQuery {
   const cityIdPlaceholder = sql.placeholder('cityId');
-  const updatedAtMs = sql`(date_part('epoch', ${pharmacies.stockUpdatedAt}) * 1000)::bigint`;
   const statement = db
     .select({
       directoryVersion: cities.directoryVersion,
       pharmacyColumns: sql<PharmacyColumns>`(
-        select ${aggregateColumns(pharmacies.id, pharmacies.externalId, updatedAtMs)}
+        select ${aggregateColumns(pharmacies.id, pharmacies.externalId, pharmacies.stockUpdatedAt)}
         from ${pharmacies}
         where ${pharmacies.cityId} = ${cityIdPlaceholder}
           and ${hasVisibleStock(sql.placeholder('stockCutoff'))})`,
