@@ -21,6 +21,14 @@ const setSecurityHeaders = secureHeaders({
   strictTransportSecurity: 'max-age=15552000',
 });
 
+/** Behind a TLS proxy the request's URL is http, while the browser's `Origin` is https. */
+const requireSameOrigin = csrf({
+  origin: (origin, c) => {
+    const requestUrl = new URL(c.req.url);
+    return origin === requestUrl.origin || origin === `https://${requestUrl.host}`;
+  },
+});
+
 /** Replaces the JSON problems of the server's error handlers with a page. */
 const renderProblemPage: MiddlewareHandler = async (c, next) => {
   await next();
@@ -31,5 +39,5 @@ const renderProblemPage: MiddlewareHandler = async (c, next) => {
 
 /** Register it before any middleware that can refuse a request, such as the body limit. */
 export function registerCounterMiddleware(router: Router): void {
-  router.use('/counter/*', setSecurityHeaders, renderProblemPage, csrf());
+  router.use('/counter/*', setSecurityHeaders, renderProblemPage, requireSameOrigin);
 }

@@ -19,7 +19,7 @@ function postForm({ key }, path, fields, headers = { Origin: 'http://localhost' 
 
 test('signing in behind a TLS proxy sets a secure HttpOnly cookie', async () => {
   const { pharmacy } = await createOrderScenario(server);
-  const headers = { Origin: 'https://localhost', 'Sec-Fetch-Site': 'same-origin' };
+  const headers = { Origin: 'https://localhost' };
   const response = await postForm({}, '/counter/session', { key: ` ${pharmacy.key} ` }, headers);
   expect(response.headers.get('Set-Cookie')).toMatch(/; HttpOnly; Secure; SameSite=Lax$/);
 });
