@@ -19,6 +19,8 @@ const DEFAULT_POOL_CONFIG: pg.PoolConfig = {
   // PostgreSQL's own timeouts cannot end the wait for a reply from an unreachable host.
   keepAlive: true,
   keepAliveInitialDelayMillis: 10_000,
+  // The queries are short, and JIT would compile the larger ones again on every run.
+  options: '-c jit=off',
 };
 
 const DRIZZLE_CONFIG = { casing: 'snake_case' } as const;

@@ -26,25 +26,26 @@ export function isAmbiguousNumber(text: string): boolean {
  * ambiguous number unless it uses the file's known `decimalSeparator`.
  */
 export function parseNumber(text: string, decimalSeparator?: DecimalSeparator): number | null {
-  if (!isAmbiguousNumber(text)) {
-    if (UNGROUPED_NUMBER_PATTERN.test(text)) return Number(text.replace(',', '.'));
-    return parseWithSeparator(text, ',') ?? parseWithSeparator(text, '.');
-  }
-  return decimalSeparator && text.includes(decimalSeparator)
-    ? parseWithSeparator(text, decimalSeparator)
-    : null;
+  const hasKnownSeparator = decimalSeparator !== undefined && text.includes(decimalSeparator);
+  if (!hasKnownSeparator && isAmbiguousNumber(text)) return null;
+  if (UNGROUPED_NUMBER_PATTERN.test(text)) return Number(text.replace(',', '.'));
+  if (hasKnownSeparator && isAmbiguousNumber(text))
+    return parseWithSeparator(text, decimalSeparator);
+  return parseWithSeparator(text, ',') ?? parseWithSeparator(text, '.');
+}
+
+function provesDecimalSeparator(cell: string, separator: DecimalSeparator): boolean {
+  return (
+    cell.includes(separator) &&
+    !isAmbiguousNumber(cell) &&
+    parseWithSeparator(cell, separator) !== null
+  );
 }
 
 /** Returns the decimal separator of a file's numeric `columns`, if they show exactly one. */
 export function findDecimalSeparator(columns: string[][]): DecimalSeparator | undefined {
-  const cells = columns.flat();
   const provenSeparators = SEPARATORS.filter((separator) =>
-    cells.some(
-      (cell) =>
-        cell.includes(separator) &&
-        !isAmbiguousNumber(cell) &&
-        parseWithSeparator(cell, separator) !== null,
-    ),
+    columns.some((column) => column.some((cell) => provesDecimalSeparator(cell, separator))),
   );
   if (provenSeparators.length > 0) {
     return provenSeparators.length === 1 ? provenSeparators[0] : undefined;
@@ -53,7 +54,7 @@ export function findDecimalSeparator(columns: string[][]): DecimalSeparator | un
   const longColumns = columns
     .map((column) => column.filter(Boolean))
     .filter((column) => column.length >= MIN_PADDED_COLUMN_LENGTH);
-  const samples = [cells.filter(Boolean), ...longColumns];
+  const samples = [columns.flat().filter(Boolean), ...longColumns];
   return SEPARATORS.find((separator) =>
     samples.some((column) => column.every((cell) => cell.at(-4) === separator)),
   );
