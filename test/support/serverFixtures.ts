@@ -17,7 +17,7 @@ export interface PharmacyFixture {
   key: string;
 }
 
-export interface StockFixture {
+interface StockFixture {
   medicine: MedicineFixture;
   quantity: number;
   priceRoubles: number;

@@ -1,7 +1,7 @@
 import type { ProblemError } from '@medunitsa/domain/contract/problem';
 import { createFileError, quoteCell } from './tableFile';
 
-export interface ColumnDefinition {
+interface ColumnDefinition {
   /** The Russian name used in messages. It is also accepted as a header. */
   label: string;
   /**

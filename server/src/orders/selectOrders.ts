@@ -13,7 +13,7 @@ export interface StoredOrder {
   revision: number;
 }
 
-export interface OrderSelection {
+interface OrderSelection {
   where: SQL | undefined;
   /** Newest first by default. */
   orderBy?: SQL;
