@@ -16,7 +16,7 @@ export function getTargetPharmacyId(allowedIds: string[], requestedId?: string):
   throw new ProblemError({
     status: 400,
     code: 'pharmacy-required',
-    detail: 'Укажите аптеку (параметр pharmacy) или добавьте в файл столбец «Код аптеки»',
+    detail: 'Выберите одну аптеку или добавьте в файл столбец «Код аптеки»',
   });
 }
 

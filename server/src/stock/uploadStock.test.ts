@@ -53,6 +53,16 @@ test.each([
   expect(await selectOnHand()).toEqual(expectedOnHand);
 });
 
+test.each([
+  ['no rows', false, () => []],
+  ['only an invalid row', false, () => [{ ...rows[0], price: 0 }]],
+  ['a usable row', true, () => [rows[0]]],
+])('changes with %s renew the price age: %s', async (_, isRenewed, buildRows) => {
+  await uploadRows(buildRows(), { mode: 'changes' });
+  const { body } = await server.sendRequest('GET', `/v1/pharmacies/${pharmacy.id}`);
+  expect(body.pricesUpdatedAt !== null).toBe(isRenewed);
+});
+
 test('reports the totals', async () => {
   await uploadRows(rows.slice(0, 3));
   expect(

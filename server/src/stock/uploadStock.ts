@@ -1,6 +1,6 @@
 import type { SkippedRow, StockReport } from '@medunitsa/domain/contract/stock';
 import { addMinutes } from 'date-fns';
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import type { Transaction } from '../db/database';
 import { pharmacies } from '../db/schema/pharmacies';
 import { cities } from '../db/schema/regions';
@@ -43,14 +43,12 @@ interface PharmacyResult {
   skippedRows: SkippedRow[];
 }
 
-/** Stores the time of the upload, and returns its ISO date in the pharmacy's city. */
-async function recordUploadTime(tx: Transaction, pharmacyId: number, now: Date): Promise<string> {
+/** The ISO date of `now` in the city. */
+async function getCityDate(tx: Transaction, cityId: number, now: Date): Promise<string> {
   const [{ utcOffsetMinutes }] = await tx
-    .update(pharmacies)
-    .set({ stockUpdatedAt: now })
+    .select({ utcOffsetMinutes: cities.utcOffsetMinutes })
     .from(cities)
-    .where(and(eq(pharmacies.id, pharmacyId), eq(cities.id, pharmacies.cityId)))
-    .returning({ utcOffsetMinutes: cities.utcOffsetMinutes });
+    .where(eq(cities.id, cityId));
   return addMinutes(now, utcOffsetMinutes).toISOString().slice(0, 10);
 }
 
@@ -60,12 +58,16 @@ async function applyPharmacyStock(
   rows: StockRow[],
   { barcodeIndex, now, mode, isConfirmed }: UploadContext,
 ): Promise<PharmacyResult> {
-  const today = await recordUploadTime(tx, pharmacy.id, now);
+  const today = await getCityDate(tx, pharmacy.cityId, now);
   const stock = mergeBatches(rows, { barcodeIndex, mode, today });
   const { offersByMedicineId, skippedRows } = stock;
   const diff = await diffOffers(tx, pharmacy.id, offersByMedicineId, mode);
   if (mode === 'snapshot' && !isConfirmed) {
     assertSnapshotIsPlausible(pharmacy.externalId, diff, skippedRows);
+  }
+  // Changes without a usable row are no evidence that the stored prices are current.
+  if (mode === 'snapshot' || offersByMedicineId.size > 0) {
+    await tx.update(pharmacies).set({ stockUpdatedAt: now }).where(eq(pharmacies.id, pharmacy.id));
   }
   await writeOffers(tx, pharmacy, diff);
   await saveUnmatchedBarcodes(tx, pharmacy.id, stock, mode);
