@@ -106,3 +106,8 @@ export function findSavedListOffers(
     .searches.find((search) => search.key === key);
   return savedSearch && { items: expandOffers(savedSearch), savedAt: savedSearch.savedAt };
 }
+
+export function useHasSavedListOffers(cityId: string, items: readonly ListItem[]): boolean {
+  const key = getSearchKey(cityId, items);
+  return useSavedListOffersStore(({ searches }) => searches.some((search) => search.key === key));
+}

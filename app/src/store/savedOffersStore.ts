@@ -1,4 +1,5 @@
 import { packOffersSchema, type Offer } from '@medunitsa/domain/contract/offers';
+import { containsMedicine } from '@medunitsa/domain/offers/makers';
 import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { createPersistedStore } from './persistedStore';
@@ -31,14 +32,10 @@ export function useSavedOffers(): SavedOffers[] {
   );
 }
 
-function containsMedicine({ pack }: SavedOffers, medicineId: string): boolean {
-  return pack.makers.some((maker) => maker.medicineId === medicineId);
-}
-
 export function findSavedOffers(cityId: string, medicineId: string): SavedOffers | undefined {
   return useSavedOffersStore
     .getState()
-    .entries.find((entry) => entry.cityId === cityId && containsMedicine(entry, medicineId));
+    .entries.find((entry) => entry.cityId === cityId && containsMedicine(entry.pack, medicineId));
 }
 
 /** `offers` are cheapest first. Past the limit, only each pharmacy's cheapest offer is kept. */
@@ -62,7 +59,7 @@ export function saveOffers(newEntry: SavedOffers): void {
     .getState()
     .entries.filter(
       (entry) =>
-        entry.cityId !== newEntry.cityId || !containsMedicine(entry, newEntry.pack.medicineId),
+        entry.cityId !== newEntry.cityId || !containsMedicine(entry.pack, newEntry.pack.medicineId),
     );
   const entries = [{ ...newEntry, offers: limitOffers(newEntry.offers) }, ...otherEntries];
   while (entries.length > MAX_SAVED_PACK_COUNT || countOffers(entries) > MAX_SAVED_OFFER_COUNT)

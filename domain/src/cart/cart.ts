@@ -5,7 +5,7 @@ import { orderLineSchema, orderRequestSchema } from '../contract/orders';
 import { pharmacySchema } from '../contract/pharmacies';
 import { moneySchema, timestampSchema, uuidSchema } from '../contract/primitives';
 import { sumLineTotals, type Kopecks } from '../money/kopecks';
-import { getManufacturer } from '../offers/makers';
+import { containsMedicine, getManufacturer } from '../offers/makers';
 
 /** `price` is the unit price that the shopper accepted; the last two fields are the latest offer. */
 const cartLineSchema = orderLineSchema
@@ -59,7 +59,7 @@ export function isGroupLocked(group: CartGroup): boolean {
 }
 
 export function isLineOfPack(line: { medicineId: string }, pack: Pack): boolean {
-  return pack.makers.some((maker) => maker.medicineId === line.medicineId);
+  return containsMedicine(pack, line.medicineId);
 }
 
 export function hasShortage(line: CartLine): boolean {

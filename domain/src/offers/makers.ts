@@ -11,6 +11,10 @@ export interface MakerOption {
   pharmacyCount: number;
 }
 
+export function containsMedicine(pack: PackMakers, medicineId: string): boolean {
+  return pack.makers.some((maker) => maker.medicineId === medicineId);
+}
+
 /** Empty when `medicineId` is not one of the pack's medicines. */
 export function getManufacturer(pack: PackMakers, medicineId: string): string {
   return pack.makers.find((maker) => maker.medicineId === medicineId)?.manufacturer ?? '';

@@ -1,5 +1,6 @@
 import { groupItems } from '../catalogue/collections';
 import type { PricedPack } from '../contract/catalogue';
+import { containsMedicine } from './makers';
 import { compareStrings } from './pharmacyCandidates';
 import { calculateUnitPrice } from './unitPrice';
 
@@ -69,7 +70,7 @@ function selectPreferredPacks<Pack extends PricedPack>(
   preferredMedicineIds: readonly string[],
 ): Pack[] {
   const matchingPacks = packs.filter((pack) =>
-    pack.makers.some((maker) => preferredMedicineIds.includes(maker.medicineId)),
+    preferredMedicineIds.some((medicineId) => containsMedicine(pack, medicineId)),
   );
   return matchingPacks.some(isAvailable) ? matchingPacks.filter(isAvailable) : matchingPacks;
 }
