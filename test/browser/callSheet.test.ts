@@ -84,6 +84,11 @@ test('a call from list results goes on to the next pharmacy and fills the cart',
   await getCallButton(page.getByTestId('call-candidate')).click();
   await expectDialledUrl(page, 'tel:+73832239865');
   await page.getByRole('dialog').getByRole('button', { name: 'Добавить всё в корзину' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /корзине/ })
+    .click();
 
-  await expect(page.getByRole('button', { name: /^Корзина:.*110/ })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page.getByTestId('cart-group')).toHaveText([/Вторая.*Ибупрофен/]);
 });

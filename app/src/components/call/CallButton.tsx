@@ -27,7 +27,7 @@ export function CallButton({ pharmacy, subject, variant = 'icon' }: Props): Reac
       icon="call"
       variant={variant === 'primary' ? 'primary' : 'tinted'}
       isCompact={variant === 'button'}
-      label={t(wasCalled ? 'callAgain' : 'call')}
+      label={t('call')}
       accessibilityLabel={accessibilityLabel}
       onPress={startCall}
     />

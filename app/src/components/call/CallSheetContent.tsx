@@ -1,10 +1,15 @@
-import { findNextToCall, findOpenAlternative } from '@medunitsa/domain/calls/callTargets';
+import {
+  findNextToCall,
+  findOpenAlternative,
+  listCoveredSelections,
+} from '@medunitsa/domain/calls/callTargets';
 import { buildCartLine } from '@medunitsa/domain/cart/cart';
 import { isOpenAt } from '@medunitsa/domain/hours/openState';
 import { buildTelUrl } from '@medunitsa/domain/phones/phoneFormats';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '../../hooks/useNow';
+import { AddAvailableButton } from '../../screens/lists/AddAvailableButton';
 import { useRecentCalls } from '../../store/callHistoryStore';
 import type { ActiveCall } from '../../store/callSheetStore';
 import { Notice } from '../feedback/Notice';
@@ -62,7 +67,16 @@ export function CallSheetContent({ pharmacy, subject, status }: ActiveCall): Rea
       />
       {candidate && isAttempted && (
         <>
-          <ReservePrompt candidate={candidate} isList={subject?.kind === 'list'} />
+          {subject?.kind === 'list' ? (
+            <AddAvailableButton
+              isPrimary
+              pharmacy={pharmacy}
+              selections={listCoveredSelections(candidate)}
+              itemCount={subject.items.length}
+            />
+          ) : (
+            <ReservePrompt pharmacy={pharmacy} selection={candidate.selections[0]} />
+          )}
           <CandidateCard
             title={t('next.title')}
             emptyText={t('next.none')}

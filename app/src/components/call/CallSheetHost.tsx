@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { closeCallSheet, useCallSheetStore } from '../../store/callSheetStore';
@@ -8,6 +9,9 @@ import { CallSheetContent } from './CallSheetContent';
 export function CallSheetHost(): ReactElement | null {
   const { t } = useTranslation('call');
   const call = useCallSheetStore((state) => state.call);
+  const navigation = useNavigation();
+  // The modal would otherwise cover a screen that was opened from it.
+  useEffect(() => navigation.addListener('state', closeCallSheet), [navigation]);
   // The crash boundary remounts the app, which must not reopen the sheet.
   useEffect(() => closeCallSheet, []);
   if (!call) return null;

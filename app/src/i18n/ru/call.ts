@@ -1,7 +1,6 @@
 export const call = {
   title: 'Звонок в аптеку',
   call: 'Позвонить',
-  callAgain: 'Позвонить ещё раз',
   callLabel: 'Позвонить: {{name}}, {{address}}',
   callAgainLabel: 'Позвонить ещё раз: {{name}}, {{address}}',
   dial: 'Набрать',
@@ -30,7 +29,6 @@ export const call = {
     address: 'Аптека по адресу: {{address}}',
   },
   inStockPrompt: 'Есть в наличии? Забронируйте',
-  addAll: 'Добавить всё в корзину',
   coverage: 'есть {{coveredCount}} из {{itemCount}}',
   next: {
     title: 'Следующая аптека в списке',

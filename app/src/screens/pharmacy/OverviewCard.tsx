@@ -31,7 +31,7 @@ export function OverviewCard({ pharmacy, pricesUpdatedAt }: Props): ReactElement
       <Row wraps gap="md" align="flex-start">
         <IconDisc icon="storefront-outline" size={48} />
         <Column gap="xs" style={titleStyle}>
-          <Text role="heading" variant="price">
+          <Text role="heading" variant="section">
             {pharmacy.name}
           </Text>
           <Text selectable color="textSecondary">
