@@ -41,6 +41,7 @@ async function deliverCode(
   phone: string,
   code: string,
 ): Promise<void> {
+  // A failed attempt counts too: after a timeout the gateway may still send and bill the message.
   await rateLimiter.consumeSmsBudget();
   try {
     await smsSender.sendSms({
@@ -49,7 +50,6 @@ async function deliverCode(
     });
   } catch (error) {
     logger.error({ error: describeError(error) }, 'Sending an SMS failed');
-    await rateLimiter.refundSmsBudget();
     throw new ProblemError({
       status: 502,
       code: 'sms-not-sent',

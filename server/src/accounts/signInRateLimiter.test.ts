@@ -73,10 +73,10 @@ describe('the daily SMS budget', () => {
     expect((await requestCode(server)).status).toBe(200);
   });
 
-  test('is not spent on a failed SMS', async () => {
+  test('is spent on a failed SMS, which the gateway may still bill', async () => {
     await createChallenge(server);
     vi.spyOn(server.smsSender, 'sendSms').mockRejectedValueOnce(new Error('Gateway failed'));
     await requestCode(server);
-    expect((await requestCode(server)).status).toBe(200);
+    expect((await requestCode(server)).status).toBe(429);
   });
 });

@@ -15,7 +15,6 @@ const SMS_BUDGET_KEY = 'total';
 export interface SignInRateLimiter {
   consumeAddressQuota(clientAddress: string): Promise<void>;
   consumeSmsBudget(): Promise<void>;
-  refundSmsBudget(): Promise<void>;
 }
 
 function createPostgresLimiter(
@@ -66,9 +65,6 @@ export function createSignInRateLimiter({
     async consumeSmsBudget() {
       const result = await consumePoint(smsLimiter, SMS_BUDGET_KEY, 'sms-limit-reached');
       if (result.remainingPoints === 0) logger.warn('SMS_DAILY_LIMIT reached');
-    },
-    async refundSmsBudget() {
-      await smsLimiter.reward(SMS_BUDGET_KEY);
     },
   };
 }
