@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { Services } from '../services/servicesContext';
 import { loadPersistedStores } from '../store/persistedStore';
-import { deleteOrphanedToken } from '../store/sessionStore';
+import { restoreSession } from '../store/sessionStore';
 import { fontAssets } from '../theme/fontAssets';
 
 void SplashScreen.preventAutoHideAsync();
@@ -14,7 +14,7 @@ async function prepareApp({ tokenStore, crashReporter }: Services): Promise<void
     loadPersistedStores(),
     loadAsync(fontAssets).catch(crashReporter.reportError),
   ]);
-  await deleteOrphanedToken(tokenStore).catch(crashReporter.reportError);
+  await restoreSession(tokenStore).catch(crashReporter.reportError);
 }
 
 /** Returns true once the fonts and the saved data have loaded. */

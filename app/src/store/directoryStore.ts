@@ -1,16 +1,21 @@
-import { pharmacyDirectorySchema, type Pharmacy } from '@medunitsa/domain/contract/pharmacies';
+import type { Pharmacy } from '@medunitsa/domain/contract/pharmacies';
 import { useMemo } from 'react';
 import { z } from 'zod';
 import type { Backend } from '../services/backend';
 import { createPersistedStore } from './persistedStore';
 import { useCity, usePreferencesStore } from './preferencesStore';
+import { createCachedArraySchema } from './storedValues';
 
 /** Holds the current city only: a large city takes 0.7 MB of the 2 MB that Android allows a value. */
 const useDirectoryStore = createPersistedStore({
   name: 'directory',
   version: 1,
   scope: 'device',
-  schema: pharmacyDirectorySchema.extend({ cityId: z.string().nullable() }),
+  schema: z.object({
+    cityId: z.string().nullable(),
+    version: z.int(),
+    pharmacies: createCachedArraySchema<Pharmacy>(),
+  }),
   initialState: { cityId: null, version: 0, pharmacies: [] },
 });
 

@@ -13,6 +13,10 @@ function createCounterStore(name, scope) {
   });
 }
 
+function buildStoredText(count) {
+  return JSON.stringify({ owner: null, state: { count } });
+}
+
 const deviceStore = createCounterStore('first', 'device');
 const accountStore = createCounterStore('second', 'account');
 const DEVICE_KEY = 'medunitsa.first.v1';
@@ -22,19 +26,19 @@ test('writes a change under its versioned key', async () => {
   await loadPersistedStores();
   deviceStore.setState({ count: 2 });
   await deviceStore.waitUntilSaved();
-  expect(await AsyncStorage.getItem(DEVICE_KEY)).toBe('{"count":2}');
+  expect(await AsyncStorage.getItem(DEVICE_KEY)).toBe(buildStoredText(2));
 });
 
 test('writes nothing before loading ends', async () => {
-  await AsyncStorage.setItem(DEVICE_KEY, '{"count":7}');
+  await AsyncStorage.setItem(DEVICE_KEY, buildStoredText(7));
   const loading = loadPersistedStores();
   deviceStore.setState({ count: 1 });
   await loading;
   await deviceStore.waitUntilSaved();
-  expect(await AsyncStorage.getItem(DEVICE_KEY)).toBe('{"count":7}');
+  expect(await AsyncStorage.getItem(DEVICE_KEY)).toBe(buildStoredText(7));
 });
 
-test.each(['{"count":', '{"count":"seven"}'])(
+test.each(['{"count":', buildStoredText('seven')])(
   'moves the unreadable value %s to a backup key',
   async (text) => {
     await AsyncStorage.setItem(DEVICE_KEY, text);
@@ -45,18 +49,18 @@ test.each(['{"count":', '{"count":"seven"}'])(
 
 test('loads the other stores when one value is unreadable', async () => {
   await AsyncStorage.setItem(DEVICE_KEY, 'corrupt');
-  await AsyncStorage.setItem(ACCOUNT_KEY, '{"count":3}');
+  await AsyncStorage.setItem(ACCOUNT_KEY, buildStoredText(3));
   await loadPersistedStores();
   expect(accountStore.getState().count).toBe(3);
 });
 
 test('does not overwrite a value that storage failed to return', async () => {
-  await AsyncStorage.setItem(DEVICE_KEY, '{"count":7}');
+  await AsyncStorage.setItem(DEVICE_KEY, buildStoredText(7));
   AsyncStorage.getItem.mockRejectedValueOnce(new Error('I/O error'));
   await deviceStore.loadState();
   deviceStore.setState({ count: 1 });
   await deviceStore.waitUntilSaved();
-  expect(await AsyncStorage.getItem(DEVICE_KEY)).toBe('{"count":7}');
+  expect(await AsyncStorage.getItem(DEVICE_KEY)).toBe(buildStoredText(7));
 });
 
 test('tells the shopper when a write fails', async () => {

@@ -1,23 +1,24 @@
 import { packSchema } from '@medunitsa/domain/contract/catalogue';
 import type { ListItem, ListItemOffers, ListOffers } from '@medunitsa/domain/contract/listSearch';
+import type { Kopecks } from '@medunitsa/domain/money/kopecks';
 import { z } from 'zod';
 import { createPersistedStore } from './persistedStore';
+import { createCachedArraySchema } from './storedValues';
 
 export const MAX_SAVED_SEARCH_COUNT = 5;
 /** An offer tuple takes about 22 bytes. */
 export const MAX_SAVED_LIST_OFFER_COUNT = 25_000;
 
-/** An index into `pharmacies`, the medicine id, the price in kopecks and the quantity. */
-const offerTupleSchema = z.tuple([z.number(), z.string(), z.number(), z.number()]);
+type OfferTuple = [pharmacyIndex: number, medicineId: string, price: Kopecks, quantity: number];
 
 const compactOffersSchema = z.object({
-  pharmacies: z.array(z.object({ pharmacyId: z.string(), updatedAt: z.string() })),
+  pharmacies: createCachedArraySchema<{ pharmacyId: string; updatedAt: string }>(),
   items: z.array(
     z.object({
       medicineId: z.string(),
       qty: z.number(),
       pack: packSchema,
-      offers: z.array(offerTupleSchema),
+      offers: createCachedArraySchema<OfferTuple>(),
     }),
   ),
 });

@@ -4,12 +4,14 @@ import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { createPersistedStore } from './persistedStore';
 import { useCity } from './preferencesStore';
+import { createCachedArraySchema } from './storedValues';
 
 export const MAX_SAVED_PACK_COUNT = 20;
 /** An offer takes 110 to 250 bytes, which keeps the value well within Android's 2 MB. */
 export const MAX_SAVED_OFFER_COUNT = 6000;
 
 const savedOffersSchema = packOffersSchema.extend({
+  offers: createCachedArraySchema<Offer>(),
   cityId: z.string(),
   /** Epoch milliseconds. */
   savedAt: z.number(),

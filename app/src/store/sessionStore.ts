@@ -2,7 +2,12 @@ import { accountSchema, type Account } from '@medunitsa/domain/contract/accounts
 import { z } from 'zod';
 import { queryClient } from '../services/queryClient';
 import type { TokenStore } from '../services/tokenStore';
-import { createPersistedStore, resetAccountStores } from './persistedStore';
+import {
+  createPersistedStore,
+  findAccountStoresOwner,
+  resetAccountStores,
+  setAccountStoresOwner,
+} from './persistedStore';
 import { hideSnackbar } from './snackbarStore';
 
 export const useSessionStore = createPersistedStore({
@@ -40,21 +45,32 @@ async function clearAccountData(): Promise<void> {
   await storesReset;
 }
 
+/** Otherwise the next launch could sync the previous account's data with the new token. */
+async function deleteStoredSession(): Promise<void> {
+  useSessionStore.resetState();
+  const isDeleted = await useSessionStore.waitUntilSaved();
+  if (!isDeleted) throw new Error('Failed to delete the previous session from storage');
+}
+
 export async function startSession(
   tokenStore: TokenStore,
   token: string,
   account: Account,
 ): Promise<void> {
   const ownerId = getDataOwnerId();
-  if (ownerId !== null && ownerId !== account.id) await clearAccountData();
+  if (ownerId !== account.id) {
+    if (ownerId !== null) await clearAccountData();
+    await deleteStoredSession();
+  }
   await tokenStore.saveToken(token);
   useSessionStore.setState({ account, status: 'signed-in' });
+  await setAccountStoresOwner(account);
 }
 
 /** Forgets the session and its data on this phone. Revoke the token on the server first. */
 export async function endSession(tokenStore: TokenStore): Promise<void> {
-  await tokenStore.deleteToken();
   await clearAccountData();
+  await tokenStore.deleteToken();
 }
 
 /** Handles a 401. The account's data stays, for when the same account signs in again. */
@@ -64,7 +80,16 @@ export async function expireSession(tokenStore: TokenStore): Promise<void> {
   await tokenStore.deleteToken();
 }
 
-/** The iOS keychain outlives a reinstall, so a token may remain without its session. */
-export async function deleteOrphanedToken(tokenStore: TokenStore): Promise<void> {
+/** Reconciles the session, the account stores and the token after they have loaded. */
+export async function restoreSession(tokenStore: TokenStore): Promise<void> {
+  const { account } = useSessionStore.getState();
+  const owner = account ?? findAccountStoresOwner();
+  if (owner) {
+    // Data whose session was lost still belongs to its account, as it does after a 401.
+    if (!account)
+      useSessionStore.setState({ account: { ...owner, name: null }, status: 'expired' });
+    await setAccountStoresOwner(owner);
+  }
+  // The iOS keychain outlives a reinstall, so a token may remain without its session.
   if (useSessionStore.getState().status !== 'signed-in') await tokenStore.deleteToken();
 }
