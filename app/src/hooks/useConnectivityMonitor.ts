@@ -13,7 +13,7 @@ export function useConnectivityMonitor(): void {
   const isOffline = useIsOffline();
   const { refetch } = useQuery({
     queryKey: HEALTH_QUERY_KEY,
-    queryFn: () => probeServer(backend),
+    queryFn: ({ signal }) => probeServer(backend, signal),
     refetchInterval: isOffline && PROBE_INTERVAL_MS,
   });
   useEffect(() => NetInfo.addEventListener(() => void refetch()), [refetch]);

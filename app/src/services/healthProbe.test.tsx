@@ -1,5 +1,6 @@
 import { createTestDevice } from '@medunitsa/test/components/testDevice';
-import { screen, waitFor } from '@testing-library/react-native';
+import NetInfo from '@react-native-community/netinfo';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { useConnectivityStore } from '../store/connectivityStore';
 import { ConnectionError } from './backend';
 
@@ -22,4 +23,23 @@ test('reloads by itself once the server is reachable again', async () => {
   server.setReachable(true);
 
   expect(await screen.findByText('Томская область')).toBeOnTheScreen();
+});
+
+test('the late timeout of a probe on the previous network does not make the app offline', async () => {
+  const { services, launchApp } = await createTestDevice();
+  const checkHealth = jest.spyOn(services.backend, 'checkHealth');
+  await launchApp();
+  const [notifyNetworkChange] = NetInfo.addEventListener.mock.lastCall;
+  let rejectProbe;
+  const pendingProbe = new Promise((_resolve, reject) => (rejectProbe = reject));
+  checkHealth.mockReturnValueOnce(pendingProbe);
+  await act(async () => notifyNetworkChange());
+  await act(async () => notifyNetworkChange());
+  const onConnectivityChange = jest.fn();
+  const unsubscribe = useConnectivityStore.subscribe(onConnectivityChange);
+
+  await act(async () => rejectProbe(new ConnectionError('timeout')));
+
+  unsubscribe();
+  expect(onConnectivityChange).not.toHaveBeenCalled();
 });

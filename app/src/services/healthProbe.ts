@@ -5,12 +5,13 @@ import { queryClient } from './queryClient';
 export const HEALTH_QUERY_KEY = ['health'];
 
 /** Only the probe sets the offline state, so one failing route cannot toggle it in a loop. */
-export async function probeServer(backend: Backend): Promise<boolean> {
+export async function probeServer(backend: Backend, signal: AbortSignal): Promise<boolean> {
   const isReachable = await backend.checkHealth().then(
     () => true,
     () => false,
   );
-  setOffline(!isReachable);
+  // A probe that a network change has superseded can still time out afterwards.
+  if (!signal.aborted) setOffline(!isReachable);
   return isReachable;
 }
 
