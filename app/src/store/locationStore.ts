@@ -28,11 +28,11 @@ export async function refreshLocation(locator: Locator): Promise<void> {
   await applyPermission(locator, await locator.getPermission());
 }
 
-/** Shows the system prompt, unless the shopper has already answered it. */
+/** The system decides whether to prompt: Android reports a lapsed one-time grant as denied. */
 export async function requestLocation(locator: Locator): Promise<void> {
   const permission = await locator.getPermission();
   await applyPermission(
     locator,
-    permission === 'undetermined' ? await locator.requestPermission() : permission,
+    permission === 'granted' ? permission : await locator.requestPermission(),
   );
 }
