@@ -12,6 +12,7 @@ import { acceptLinePrice, ensureLines, ensureOffers, setLineQuantity } from './c
 
 const PHARMACY = buildPharmacy({ id: 'a' });
 const LINE_KEY = { pharmacyId: 'a', medicineId: '1' };
+const SELECTION = { pack: buildPack(), offer: buildOffer(LINE_KEY), qty: 1 };
 
 test('totals 19.99 × 3 as 59.97', () => {
   expect(sumGroupTotals([buildGroup('a', [{ price: 1999, qty: 3 }])])).toBe(5997);
@@ -35,17 +36,47 @@ test('adding a line again does not accept its higher price', () => {
   expect(cart.groups[0].lines[0]).toMatchObject({ price: 10_000, currentPrice: 12_000 });
 });
 
-test('a pack added in another pharmacy replaces only its sold-out line', () => {
+test.each([
+  ['sold-out', { available: 0 }],
+  ['short', { qty: 3, available: 1 }],
+  ['repriced', { currentPrice: 12_000 }],
+])('a pack added in another pharmacy replaces only its %s line', (_description, refusal) => {
   const cart = buildCart(
-    buildGroup('b', [{ available: 0 }, { medicineId: '2', available: 0 }]),
+    buildGroup('b', [refusal, { medicineId: '2', available: 0 }]),
     buildGroup('c'),
   );
 
-  const editedCart = ensureOffers(cart, PHARMACY, [
-    { pack: buildPack(), offer: buildOffer(), qty: 1 },
-  ]);
+  const editedCart = ensureOffers(cart, PHARMACY, [SELECTION]);
 
   expect(describeCart(editedCart)).toEqual(['b: 2 × 1', 'c: 1 × 1', 'a: 1 × 1']);
+});
+
+test('a repriced line that is selected again still needs its price accepted', () => {
+  const cart = buildCart(buildGroup('a', [{ price: 9000, currentPrice: 10_000 }]));
+
+  const [line] = ensureOffers(cart, PHARMACY, [SELECTION]).groups[0].lines;
+
+  expect(hasPriceIncrease(line)).toBe(true);
+});
+
+test('a cart of 50 lines accepts the replacement of a sold-out line', () => {
+  const lines = Array.from({ length: 49 }, (_, index) => ({ medicineId: `medicine-${index}` }));
+  const cart = buildCart(buildGroup('b', [...lines, { available: 0 }]));
+
+  expect(describeCart(ensureOffers(cart, PHARMACY, [SELECTION]))).toContain('a: 1 × 1');
+});
+
+test('replacing the only line keeps the checkout', () => {
+  const checkout = { id: 'current', startedAt: '2027-01-07T07:30:00Z' };
+  const cart = { groups: [buildGroup('b', [{ available: 0 }])], checkout };
+
+  expect(ensureOffers(cart, PHARMACY, [SELECTION]).checkout).toBe(checkout);
+});
+
+test('refuses a quantity of 100', () => {
+  expect(() => setLineQuantity(buildCart(buildGroup('a')), LINE_KEY, 100)).toThrow(
+    'cart-quantity-too-large',
+  );
 });
 
 test('refuses a 51st line', () => {

@@ -8,6 +8,7 @@ import {
   isGroupLocked,
   isLineOfPack,
   listLines,
+  needsRepair,
   type Cart,
   type CartGroup,
   type CartLine,
@@ -48,7 +49,9 @@ function editLines(cart: Cart, pharmacyId: string, edit: (lines: CartLine[]) => 
     const lines = edit(group.lines).filter((line) => line.qty > 0);
     return { ...group, lines, failureMessage: null };
   });
-  return setGroups(cart, groups);
+  const editedCart = setGroups(cart, groups);
+  assertWithinLimits(editedCart);
+  return editedCart;
 }
 
 function editLine(cart: Cart, key: LineKey, changes: Partial<CartLine>): Cart {
@@ -57,12 +60,16 @@ function editLine(cart: Cart, key: LineKey, changes: Partial<CartLine>): Cart {
   );
 }
 
+/** The first line of an empty cart begins an unrelated purchase. */
+export function getContinuedCheckout(cart: Cart): Cart['checkout'] {
+  return cart.groups.length === 0 ? null : cart.checkout;
+}
+
 function ensureGroup(cart: Cart, pharmacy: Pharmacy): Cart {
   if (findGroup(cart, pharmacy.id)) return cart;
   return {
     groups: [...cart.groups, { pharmacy, lines: [], pendingRequest: null, failureMessage: null }],
-    // The first line of an empty cart begins an unrelated purchase.
-    checkout: cart.groups.length === 0 ? null : cart.checkout,
+    checkout: getContinuedCheckout(cart),
   };
 }
 
@@ -83,38 +90,45 @@ export function getMaxQuantity(available: number): number {
 /** Adds `newLines`. A line that is already there is raised to the new `qty`, never summed. */
 export function ensureLines(cart: Cart, pharmacy: Pharmacy, newLines: readonly CartLine[]): Cart {
   if (newLines.length === 0) return cart;
-  const editedCart = editLines(ensureGroup(cart, pharmacy), pharmacy.id, (lines) =>
+  return editLines(ensureGroup(cart, pharmacy), pharmacy.id, (lines) =>
     newLines.reduce(mergeLine, lines),
   );
-  assertWithinLimits(editedCart);
-  return editedCart;
 }
 
 /** Removes the matching lines from the unlocked groups of `cityId`. */
 export function removeCityLines(
   cart: Cart,
   cityId: string,
-  shouldRemove: (line: CartLine) => boolean,
+  shouldRemove: (line: CartLine, pharmacyId: string) => boolean,
 ): Cart {
   const groups = cart.groups.map((group) =>
     group.pharmacy.cityId !== cityId || isGroupLocked(group)
       ? group
-      : { ...group, lines: group.lines.filter((line) => !shouldRemove(line)) },
+      : { ...group, lines: group.lines.filter((line) => !shouldRemove(line, group.pharmacy.id)) },
   );
   return setGroups(cart, groups);
 }
 
-/** As `ensureLines`; each selection also replaces the sold-out lines of its pack. */
+function isReplacedBy(
+  { pack, offer }: OfferSelection,
+  line: CartLine,
+  pharmacyId: string,
+): boolean {
+  const isSameLine = pharmacyId === offer.pharmacyId && line.medicineId === offer.medicineId;
+  return !isSameLine && needsRepair(line) && isLineOfPack(line, pack);
+}
+
+/** As `ensureLines`; each selection also replaces its pack's lines that cannot be ordered. */
 export function ensureOffers(
   cart: Cart,
   pharmacy: Pharmacy,
   selections: readonly OfferSelection[],
 ): Cart {
-  return removeCityLines(
-    ensureLines(cart, pharmacy, selections.map(buildCartLine)),
-    pharmacy.cityId,
-    (line) => line.available === 0 && selections.some(({ pack }) => isLineOfPack(line, pack)),
+  const remainingCart = removeCityLines(cart, pharmacy.cityId, (line, pharmacyId) =>
+    selections.some((selection) => isReplacedBy(selection, line, pharmacyId)),
   );
+  const { groups } = ensureLines(remainingCart, pharmacy, selections.map(buildCartLine));
+  return { groups, checkout: getContinuedCheckout(cart) };
 }
 
 /** A `qty` of 0 removes the line, and the group with its last line. */

@@ -13,7 +13,7 @@ import {
   type Cart,
   type CartLine,
 } from './cart';
-import { ensureLines, removeCityLines } from './cartEdits';
+import { ensureLines, getContinuedCheckout, removeCityLines } from './cartEdits';
 
 /** The planner's input for `lines`: each pack of `queriedItems` with its quantity in the cart. */
 export function buildPlanItems(
@@ -46,7 +46,7 @@ export function applyPlan(cart: Cart, cityId: string, plan: Plan): Cart {
     const lines = stop.lines.map(({ item, offer }) => buildCartLine({ ...item, offer }));
     plannedCart = ensureLines(plannedCart, stop.pharmacy, lines);
   }
-  return { groups: plannedCart.groups, checkout: cart.groups.length > 0 ? cart.checkout : null };
+  return { groups: plannedCart.groups, checkout: getContinuedCheckout(cart) };
 }
 
 export function isPlanApplied(cart: Cart, cityId: string, plan: Plan): boolean {
