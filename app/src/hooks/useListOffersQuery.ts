@@ -46,3 +46,8 @@ export function fetchListOffers(
 ): Promise<CityOffers> {
   return queryClient.fetchQuery(buildQueryOptions(backend, cityId, items));
 }
+
+/** Call when the city changes: without its city's directory, a reply reads as "sold out". */
+export function removeInactiveListOffers(): void {
+  queryClient.removeQueries({ queryKey: ['list-offers'], type: 'inactive' });
+}
