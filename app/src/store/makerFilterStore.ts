@@ -32,3 +32,7 @@ export function setMakerFilter(medicineId: string, manufacturers: string[]): voi
       .slice(0, MAX_FILTER_COUNT),
   }));
 }
+
+export function clearMakerFilters(): void {
+  useMakerFilterStore.resetState();
+}

@@ -112,3 +112,7 @@ export function useHasSavedListOffers(cityId: string, items: readonly ListItem[]
   const key = getSearchKey(cityId, items);
   return useSavedListOffersStore(({ searches }) => searches.some((search) => search.key === key));
 }
+
+export function clearSavedListOffers(): void {
+  useSavedListOffersStore.resetState();
+}
