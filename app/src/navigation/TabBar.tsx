@@ -3,6 +3,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { CartCapsule } from '../components/cart/CartCapsule';
+import { useFloatingOffset } from '../components/layout/useFloatingOffset';
 import { useGutter } from '../hooks/useGutter';
 import { useTransitionValue } from '../hooks/useTransitionValue';
 import { useTabBarStore } from '../store/tabBarStore';
@@ -12,19 +13,20 @@ import { TabButton } from './TabButton';
 
 const CART_OFFSET = TAB_BAR_HEIGHT + spacing.md;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const isHidden = useTabBarStore((tabBar) => tabBar.isHidden);
+  const bottomOffset = useFloatingOffset();
   // The cart takes the place of the hidden bar, which also has to clear the bottom inset.
   const cartOffset = useTransitionValue(isHidden ? CART_OFFSET : 0);
-  const barOffset = useTransitionValue(isHidden ? CART_OFFSET + insets.bottom + spacing.md : 0);
+  const barOffset = useTransitionValue(isHidden ? CART_OFFSET + bottomOffset : 0);
   const padding = {
     paddingHorizontal: useGutter() - spacing.xs,
-    paddingBottom: insets.bottom + spacing.md,
+    paddingBottom: bottomOffset,
   };
   const barTransform = { transform: [{ translateY: barOffset }] };
   return (
     <View style={[styles.container, padding]}>
-      <Animated.View style={[styles.fade, { height: CART_OFFSET + insets.bottom }, barTransform]}>
+      <Animated.View style={[styles.fade, { height: TAB_BAR_HEIGHT + bottomOffset }, barTransform]}>
         <LinearGradient colors={gradients.pageFade} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <Animated.View style={{ transform: [{ translateY: cartOffset }] }}>

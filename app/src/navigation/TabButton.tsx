@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
 import { Touchable } from '../components/common/Touchable';
-import { MAX_BAR_FONT_SCALE, palette } from '../theme';
+import { MAX_TAB_FONT_SCALE, palette } from '../theme';
 import type { TabRoutes } from './routes';
 
 const TAB_ICONS = {
@@ -41,7 +41,7 @@ export function TabButton({ routeName, isSelected, onPress }: Props): ReactEleme
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
       >
         {label}
       </Text>
@@ -50,11 +50,11 @@ export function TabButton({ routeName, isSelected, onPress }: Props): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
+  tab: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   iconPill: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: 64,
+    width: 56,
     height: 36,
     borderRadius: 18,
     overflow: 'hidden',

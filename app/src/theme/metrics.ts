@@ -16,4 +16,4 @@ export const MIN_TOUCH_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 640;
 
 export const TAB_BAR_HEIGHT = 72;
-export const CART_CAPSULE_HEIGHT = 58;
+export const CART_CAPSULE_HEIGHT = 56;

@@ -23,5 +23,20 @@ export const textStyles = {
 export type TextVariant = keyof typeof textStyles;
 
 export const MAX_FONT_SCALE = 2;
+/** Large styles grow less, as the systems' own do, so that a long word still fits on a line. */
+export const maxFontScales: Record<TextVariant, number> = {
+  pageTitle: 1.35,
+  title: 1.4,
+  price: 1.6,
+  section: 1.65,
+  header: 1.75,
+  cardTitle: 1.85,
+  body: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+  badge: MAX_FONT_SCALE,
+  input: 1.5,
+};
 /** For bars that stay on screen and would otherwise cover the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
+/** For labels that share one line. */
+export const MAX_TAB_FONT_SCALE = 1.15;

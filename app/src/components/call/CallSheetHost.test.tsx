@@ -39,7 +39,7 @@ test('the script names the pack, maker, price and address', async () => {
   await callFirstPharmacy([{ address: 'Морской проспект, 6' }]);
 
   expect(screen.getByTestId('call-script')).toHaveTextContent(
-    /Ибупрофен.*таблетки, 200 мг, № 20.*Синтез.*100 ₽.*Морской проспект, 6/,
+    /Ибупрофен.*200 мг, № 20, таблетки.*Синтез.*100 ₽.*Морской проспект, 6/,
   );
 });
 

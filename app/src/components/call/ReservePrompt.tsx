@@ -2,10 +2,10 @@ import type { OfferSelection } from '@medunitsa/domain/cart/cart';
 import type { Pharmacy } from '@medunitsa/domain/contract/pharmacies';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useTextColumnStyle } from '../../screens/offers/useTextColumnStyle';
 import { AddToCartControl } from '../cart/AddToCartControl';
 import { Text } from '../common/Text';
 import { Row } from '../layout/Row';
+import { useTextColumnStyle } from '../layout/useTextColumnStyle';
 
 interface Props {
   pharmacy: Pharmacy;

@@ -11,12 +11,14 @@ import {
   gradients,
   MAX_BAR_FONT_SCALE,
   palette,
+  radii,
   shadows,
   spacing,
 } from '../../theme';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { Decoration } from '../layout/Decoration';
 
 const TEXT_PROPS = {
   color: 'textInverse',
@@ -38,9 +40,9 @@ export function CartCapsule(): ReactElement | null {
     <Touchable
       aria-label={t('capsuleLabel', { packs, pharmacies, total })}
       onPress={openCart}
-      style={styles.row}
+      style={styles.capsule}
     >
-      <View style={[styles.capsule, styles.total]}>
+      <View style={styles.total}>
         <Text variant="header" {...TEXT_PROPS}>
           {total}
         </Text>
@@ -48,8 +50,10 @@ export function CartCapsule(): ReactElement | null {
           {pharmacies}
         </Text>
       </View>
-      <LinearGradient colors={gradients.cart} style={[styles.capsule, styles.action]}>
-        <Icon name="bag-handle" size={22} color="textInverse" />
+      <LinearGradient colors={gradients.cart} style={styles.action}>
+        <Decoration>
+          <Icon name="bag-handle" size={22} color="textInverse" />
+        </Decoration>
         <View>
           <Text variant="cardTitle" {...TEXT_PROPS}>
             {t('title')}
@@ -64,13 +68,19 @@ export function CartCapsule(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
   capsule: {
+    flexDirection: 'row',
     height: CART_CAPSULE_HEIGHT,
-    paddingHorizontal: spacing.lg,
-    borderRadius: 22,
+    borderRadius: radii.card,
+    backgroundColor: palette.capsule,
     boxShadow: shadows.floating,
   },
-  total: { flex: 1, justifyContent: 'center', backgroundColor: palette.capsule },
-  action: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  total: { flex: 1, justifyContent: 'center', paddingLeft: spacing.lg },
+  action: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
 });

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGutter } from '../../hooks/useGutter';
 import { spacing } from '../../theme';
+import { useFloatingOffset } from '../layout/useFloatingOffset';
 import { CartCapsule } from './CartCapsule';
 
 /** Floats the cart at the foot of a stack screen whose content uses `useScrollProps('cart')`. */
 export function CartOverlay(): ReactElement {
-  const insets = useSafeAreaInsets();
   const sideOffset = useGutter() - spacing.xs;
-  const position = { left: sideOffset, right: sideOffset, bottom: insets.bottom + spacing.md };
+  const position = { left: sideOffset, right: sideOffset, bottom: useFloatingOffset() };
   return (
     <View style={[styles.overlay, position]}>
       <CartCapsule />

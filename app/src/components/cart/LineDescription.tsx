@@ -1,5 +1,6 @@
 import type { PackDescription } from '@medunitsa/domain/contract/catalogue';
 import type { ReactElement } from 'react';
+import { joinWithDots } from '../../i18n/textFormat';
 import { Text } from '../common/Text';
 import { formatPackDescription } from '../medicines/packText';
 
@@ -14,7 +15,7 @@ export function LineDescription({ line }: Props): ReactElement {
         {line.tradeName}
       </Text>
       <Text variant="caption" color="textSecondary">
-        {[formatPackDescription(line), line.manufacturer].filter(Boolean).join(' · ')}
+        {joinWithDots(formatPackDescription(line), line.manufacturer)}
       </Text>
     </>
   );

@@ -2,7 +2,7 @@ import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';
 import type { Kopecks } from '@medunitsa/domain/money/kopecks';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { MAX_BAR_FONT_SCALE, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Text } from '../common/Text';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
@@ -19,10 +19,10 @@ export function TotalWithAction({ label, total, children }: Props): ReactElement
   return (
     <Row wraps style={styles.row}>
       <Column testID="bar-total">
-        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text variant="caption" color="textSecondary">
           {label}
         </Text>
-        <Text variant="section" color="brand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <Text variant="section" color="brand">
           {formatRoubles(total)}
         </Text>
       </Column>

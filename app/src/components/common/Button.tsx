@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { palette, radii, spacing, type PaletteColor } from '../../theme';
+import { Decoration } from '../layout/Decoration';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -52,7 +53,11 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={palette[content]} />}
-      {icon && !isBusy && <Icon name={icon} size={18} color={content} />}
+      {icon && !isBusy && (
+        <Decoration>
+          <Icon name={icon} size={18} color={content} />
+        </Decoration>
+      )}
       <Text
         variant={isCompact ? 'body' : 'cardTitle'}
         weight="semibold"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getToneBackground, radii, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -8,11 +8,12 @@ interface Props {
   label: string;
   tone: Tone;
   icon?: IconName;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Tag({ label, tone, icon }: Props): ReactElement {
+export function Tag({ label, tone, icon, style }: Props): ReactElement {
   return (
-    <View style={[styles.tag, { backgroundColor: getToneBackground(tone) }]}>
+    <View style={[styles.tag, { backgroundColor: getToneBackground(tone) }, style]}>
       {icon && <Icon name={icon} size={12} color={tone} />}
       <Text variant="badge" color={tone} style={styles.label}>
         {label}
@@ -29,7 +30,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: radii.tag,
   },
   label: { flexShrink: 1 },

@@ -1,14 +1,15 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 import {
   fontFamilies,
-  MAX_FONT_SCALE,
+  maxFontScales,
   palette,
   textStyles,
   type FontWeight,
   type PaletteColor,
   type TextVariant,
 } from '../../theme';
+import { MaxFontScaleContext } from './fontScaleContext';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -25,9 +26,10 @@ export function Text({
   style,
   ...textProps
 }: Props): ReactElement {
+  const maxFontScale = Math.min(maxFontScales[variant], use(MaxFontScaleContext));
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         textStyles[variant],
         { color: palette[color], textAlign: align },

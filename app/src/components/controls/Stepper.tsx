@@ -26,16 +26,17 @@ export function Stepper({ value, maxValue, onChange, itemName, isDisabled }: Pro
         isDisabled={isDisabled}
         onPress={() => onChange(value - 1)}
       />
-      <Text
-        aria-live="polite"
-        variant="cardTitle"
-        color="brand"
-        align="center"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.value}
-      >
-        {value}
-      </Text>
+      <View aria-live="polite">
+        <Text
+          variant="cardTitle"
+          color="brand"
+          align="center"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      </View>
       <IconButton
         icon="add"
         label={t('stepper.increase', { itemName })}

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { MAX_FONT_SCALE, palette, radii, spacing, textStyles } from '../../theme';
+import { maxFontScales, palette, radii, spacing, textStyles } from '../../theme';
 import { Text } from '../common/Text';
+import { ErrorText } from '../forms/ErrorText';
 import { Column } from '../layout/Column';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -20,7 +21,7 @@ export function TextField({ label, errorMessage, ...inputProps }: Props): ReactE
       </Text>
       <TextInput
         aria-label={label}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={maxFontScales.input}
         placeholderTextColor={palette.textSecondary}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -32,11 +33,7 @@ export function TextField({ label, errorMessage, ...inputProps }: Props): ReactE
         ]}
         {...inputProps}
       />
-      {hasError && (
-        <Text role="alert" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {hasError && <ErrorText message={errorMessage} />}
     </Column>
   );
 }

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import { CrashScreen } from '../../screens/crash/CrashScreen';
 import type { CrashReporter } from '../../services/crashReporter';
+import { CrashScreen } from './CrashScreen';
 
 interface Props {
   crashReporter: CrashReporter;

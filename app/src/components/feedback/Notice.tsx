@@ -4,6 +4,7 @@ import { getToneBackground, radii, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Column } from '../layout/Column';
+import { Decoration } from '../layout/Decoration';
 import { Row } from '../layout/Row';
 
 interface Props {
@@ -22,7 +23,9 @@ export function Notice({ icon, text, title, tone = 'brand', children }: Props): 
       style={[styles.notice, { backgroundColor: getToneBackground(tone) }]}
     >
       <Row gap="md" align="flex-start">
-        <Icon name={icon} color={tone} />
+        <Decoration>
+          <Icon name={icon} color={tone} />
+        </Decoration>
         <Column fills>
           {title !== undefined && (
             <Text variant="cardTitle" color={tone}>

@@ -1,15 +1,15 @@
 import { formatCityDateTime } from '@medunitsa/domain/time/formatCityTime';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useNow } from '../../hooks/useNow';
 import type { QueryStatus } from '../../services/queryClient';
 import { useIsOffline } from '../../store/connectivityStore';
 import { useCity } from '../../store/preferencesStore';
-import { MAX_BAR_FONT_SCALE, palette, spacing } from '../../theme';
-import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
-import { Row } from '../layout/Row';
+import { Banner } from './Banner';
+
+/** Older data is marked even while its refresh is in flight. */
+const MAX_CURRENT_AGE_MS = 10 * 60_000;
 
 interface Props {
   query: QueryStatus;
@@ -22,22 +22,17 @@ export function SavedDataBanner({ query, savedAt }: Props): ReactElement | null 
   const { t } = useTranslation();
   const { utcOffsetMinutes } = useCity();
   const isOffline = useIsOffline();
-  if (!isOffline && query.error === null) return null;
+  const now = useNow();
+  const isOutdated =
+    query.isFetching && savedAt !== undefined && now.getTime() - savedAt > MAX_CURRENT_AGE_MS;
+  if (!isOffline && query.error === null && !isOutdated) return null;
+
+  const text =
+    savedAt === undefined
+      ? t('savedData')
+      : t('savedDataFrom', { time: formatCityDateTime(new Date(savedAt), utcOffsetMinutes) });
   return (
-    <Row style={styles.banner}>
-      <Icon name="cloud-offline-outline" size={16} color="warning" />
-      <Text
-        role="alert"
-        variant="caption"
-        weight="medium"
-        color="warning"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={styles.text}
-      >
-        {savedAt === undefined
-          ? t('savedData')
-          : t('savedDataFrom', { time: formatCityDateTime(new Date(savedAt), utcOffsetMinutes) })}
-      </Text>
+    <Banner icon="cloud-offline-outline" text={text}>
       <IconButton
         icon="refresh"
         color="warning"
@@ -45,15 +40,6 @@ export function SavedDataBanner({ query, savedAt }: Props): ReactElement | null 
         isDisabled={query.isFetching}
         onPress={query.refetch}
       />
-    </Row>
+    </Banner>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
-    backgroundColor: palette.warningTint,
-  },
-  text: { flex: 1 },
-});

@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGutter } from '../../hooks/useGutter';
 import { useTransitionValue } from '../../hooks/useTransitionValue';
 import { hideSnackbar, type SnackbarMessage } from '../../store/snackbarStore';
-import { palette, radii, shadows, spacing } from '../../theme';
+import { MAX_BAR_FONT_SCALE, palette, radii, shadows, spacing } from '../../theme';
 import { Button } from '../common/Button';
+import { MaxFontScaleContext } from '../common/fontScaleContext';
 import { Text } from '../common/Text';
 
 const DURATION_MS = 3000;
@@ -29,20 +30,22 @@ export function Snackbar({ message }: { message: SnackbarMessage }): ReactElemen
       testID="snackbar"
       style={[styles.snackbar, position, { transform: [{ translateY }] }]}
     >
-      <View style={styles.text}>
-        <Text color="textInverse">{text}</Text>
-      </View>
-      {action && (
-        <Button
-          isCompact
-          variant="tinted"
-          label={action.label}
-          onPress={() => {
-            hideSnackbar();
-            action.onPress();
-          }}
-        />
-      )}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={styles.text}>
+          <Text color="textInverse">{text}</Text>
+        </View>
+        {action && (
+          <Button
+            isCompact
+            variant="tinted"
+            label={action.label}
+            onPress={() => {
+              hideSnackbar();
+              action.onPress();
+            }}
+          />
+        )}
+      </MaxFontScaleContext>
     </Animated.View>
   );
 }
@@ -54,6 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.xs,
+    paddingRight: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: palette.capsule,
     boxShadow: shadows.floating,

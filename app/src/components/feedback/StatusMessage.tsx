@@ -4,6 +4,7 @@ import { spacing, type Tone } from '../../theme';
 import type { IconName } from '../common/Icon';
 import { IconDisc } from '../common/IconDisc';
 import { Text } from '../common/Text';
+import { Decoration } from '../layout/Decoration';
 
 interface Props {
   icon: IconName;
@@ -18,11 +19,13 @@ interface Props {
 export function StatusMessage({ icon, title, description, tone, children }: Props): ReactElement {
   return (
     <View style={styles.container}>
-      <IconDisc icon={icon} size={80} tone={tone} />
-      <Text role="heading" variant="section" align="center" style={styles.text}>
+      <Decoration>
+        <IconDisc icon={icon} size={80} tone={tone} />
+      </Decoration>
+      <Text role="heading" variant="section" align="center" style={styles.title}>
         {title}
       </Text>
-      <Text color="textSecondary" align="center" style={styles.text}>
+      <Text color="textSecondary" align="center" style={styles.description}>
         {description}
       </Text>
       {children}
@@ -35,7 +38,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xxxl,
+    paddingTop: spacing.xxxl,
+    paddingBottom: spacing.lg,
   },
-  text: { alignSelf: 'stretch' },
+  title: { alignSelf: 'stretch' },
+  description: { alignSelf: 'stretch', marginBottom: spacing.sm },
 });

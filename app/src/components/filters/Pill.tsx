@@ -32,6 +32,8 @@ interface Props {
   /** Omitted for a pill that has no selected state. */
   isSelected?: boolean;
   icon?: IconName;
+  /** Leaves `label` to screen readers. */
+  isIconOnly?: boolean;
 }
 
 export function Pill({
@@ -41,6 +43,7 @@ export function Pill({
   role = 'button',
   isSelected,
   icon,
+  isIconOnly,
 }: Props): ReactElement {
   const { background, border, content } =
     isSelected === false ? UNSELECTED_COLORS : VARIANT_COLORS[variant];
@@ -55,14 +58,16 @@ export function Pill({
     >
       <View style={[styles.pill, variant === 'filter' && styles.filter, colors]}>
         {icon && <Icon name={icon} size={15} color={content} />}
-        <Text
-          variant="caption"
-          weight="medium"
-          color={content}
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {label}
-        </Text>
+        {!isIconOnly && (
+          <Text
+            variant="caption"
+            weight="medium"
+            color={content}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
+            {label}
+          </Text>
+        )}
       </View>
     </Touchable>
   );
@@ -75,9 +80,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 36,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 11,
     borderWidth: 1,
     borderRadius: radii.pill,
   },
-  filter: { paddingHorizontal: spacing.sm, borderRadius: radii.field },
+  filter: { borderRadius: radii.field },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { spacing } from '../../theme';
 
 /** Wraps with no row gap: each pill's touch target already has space above and below it. */
 export function PillRow({ style, ...viewProps }: ViewProps): ReactElement {
@@ -12,7 +11,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    // The three filters of Offers fit on one line of a phone 360 wide.
+    columnGap: 6,
     maxWidth: '100%',
   },
 });

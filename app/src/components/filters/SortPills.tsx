@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/servicesContext';
 import { requestLocation } from '../../store/locationStore';
 import { updatePreferences, usePreferencesStore } from '../../store/preferencesStore';
-import { Pill } from './Pill';
-import { PillRow } from './PillRow';
+import { RadioPills } from './RadioPills';
 
 const SORT_ORDERS: SortOrder[] = ['price', 'distance'];
 
@@ -20,17 +19,12 @@ export function SortPills(): ReactElement {
   }
 
   return (
-    <PillRow role="radiogroup" aria-label={t('sort.label')}>
-      {SORT_ORDERS.map((sort) => (
-        <Pill
-          key={sort}
-          variant="sort"
-          role="radio"
-          label={t(`sort.${sort}`)}
-          isSelected={sort === selectedSort}
-          onPress={() => selectSort(sort)}
-        />
-      ))}
-    </PillRow>
+    <RadioPills
+      label={t('sort.label')}
+      options={SORT_ORDERS}
+      selectedOption={selectedSort}
+      getOptionLabel={(sort) => t(`sort.${sort}`)}
+      onSelect={selectSort}
+    />
   );
 }

@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 import type { z } from 'zod';
 import { Button } from '../common/Button';
 import { TextField } from '../controls/TextField';
+import { useReportUnsavedChanges } from '../modals/unsavedChanges';
 
 interface Props extends Pick<TextInputProps, 'placeholder' | 'autoComplete' | 'autoCapitalize'> {
   label: string;
@@ -28,6 +29,7 @@ export function NameForm({
 }: Props): ReactElement {
   const [name, setName] = useState(initialName);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  useReportUnsavedChanges(name.trim() !== initialName);
   const result = schema.safeParse(name);
   const validationMessage = wasSubmitted ? result.error?.issues[0].message : undefined;
 

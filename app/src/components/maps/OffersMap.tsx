@@ -4,7 +4,6 @@ import type { OfferRow } from '@medunitsa/domain/offers/offerRows';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import uuid from 'react-native-uuid';
 import { useGutter } from '../../hooks/useGutter';
 import { useNow } from '../../hooks/useNow';
@@ -12,11 +11,13 @@ import { STREET_MAP_ZOOM, type MapCamera, type MapViewport } from '../../service
 import { useServices } from '../../services/servicesContext';
 import { usePosition } from '../../store/locationStore';
 import { CART_CAPSULE_HEIGHT, spacing } from '../../theme';
+import { useFloatingOffset } from '../layout/useFloatingOffset';
 import { buildOfferMarker } from './buildOfferMarker';
 import { calculateBounds } from './calculateBounds';
 import { createOfferIndex, listOfferClusters } from './offerClusters';
 import { PinCard } from './PinCard';
 import { PinPager } from './PinPager';
+import { selectCentralPoints } from './selectCentralPoints';
 import { usePinSelection } from './usePinSelection';
 
 interface Props {
@@ -35,14 +36,11 @@ export function OffersMap({ pack, rows }: Props): ReactElement {
   const now = useNow();
   const position = usePosition();
   const gutter = useGutter();
-  const cartInset = useSafeAreaInsets().bottom + CART_CAPSULE_HEIGHT + spacing.xl;
+  const cartInset = useFloatingOffset() + CART_CAPSULE_HEIGHT + spacing.sm;
   const [cardHeight, setCardHeight] = useState(0);
   const [viewport, setViewport] = useState<MapViewport | null>(null);
   const [camera, setCamera] = useState(() =>
-    createCamera(
-      rows.map((row) => row.pharmacy),
-      STREET_MAP_ZOOM,
-    ),
+    createCamera(selectCentralPoints(rows.map((row) => row.pharmacy)), STREET_MAP_ZOOM),
   );
   const { pinRows, selectedRow, selectPin } = usePinSelection(rows);
 

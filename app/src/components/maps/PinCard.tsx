@@ -4,9 +4,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
-import { OfferListRow } from '../../screens/offers/OfferListRow';
 import { palette, radii, shadows, spacing } from '../../theme';
 import { IconButton } from '../common/IconButton';
+import { OfferListRow } from '../offers/OfferListRow';
 
 interface Props {
   pack: Pack;

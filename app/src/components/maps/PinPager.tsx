@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { MAX_BAR_FONT_SCALE, palette } from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
@@ -23,14 +23,11 @@ export function PinPager({ index, total, onChange }: Props): ReactElement {
         isDisabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Text
-        aria-live="polite"
-        weight="medium"
-        color="brand"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
-        {t('position', { position: index + 1, total })}
-      </Text>
+      <View aria-live="polite">
+        <Text weight="medium" color="brand" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          {t('position', { position: index + 1, total })}
+        </Text>
+      </View>
       <IconButton
         icon="chevron-forward"
         label={t('next')}

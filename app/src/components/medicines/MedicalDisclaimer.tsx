@@ -14,5 +14,5 @@ export function MedicalDisclaimer(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  text: { padding: spacing.lg },
+  text: { paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
 });

@@ -3,11 +3,8 @@ import { formatRoubles } from '@medunitsa/domain/money/formatRoubles';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
-import { Card } from '../common/Card';
+import { ActionCard } from '../common/ActionCard';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
-import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
 import { FormIcon } from './FormIcon';
 import { PackAvailability } from './PackAvailability';
@@ -38,40 +35,38 @@ export function PackCard({
   const { lowestPrice } = pack;
   const unitPrice = lowestPrice === null ? null : formatUnitPrice(lowestPrice, pack);
   return (
-    <Card testID="pack-card" isHighlighted={isHighlighted} style={styles.card}>
-      <Touchable onPress={() => onPress()} style={styles.button}>
-        <FormIcon form={pack.form} />
-        <Column fills gap="xs">
-          <Row wraps align="baseline" justify="space-between" style={styles.line}>
-            <Text variant="cardTitle" style={styles.title}>
-              {title}
-            </Text>
-            {lowestPrice !== null && (
-              <Text variant="header" color="brand">
-                {t('priceFrom', { price: formatRoubles(lowestPrice) })}
-              </Text>
-            )}
-          </Row>
-          {description !== '' && <Text color="textSecondary">{description}</Text>}
-          <Row wraps justify="space-between" style={styles.line}>
-            <PackAvailability pack={pack} />
-            {unitPrice !== null && (
-              <Text variant="caption" color="textSecondary">
-                {unitPrice}
-              </Text>
-            )}
-          </Row>
-          <PrescriptionTag pack={pack} />
-        </Column>
-      </Touchable>
-      {action}
-    </Card>
+    <ActionCard
+      testID="pack-card"
+      icon={<FormIcon form={pack.form} />}
+      action={action}
+      isHighlighted={isHighlighted}
+      onPress={onPress}
+    >
+      <Row wraps align="baseline" justify="space-between" style={styles.line}>
+        <Text variant="cardTitle" style={styles.title}>
+          {title}
+        </Text>
+        {lowestPrice !== null && (
+          <Text variant="header" color="brand">
+            {t('priceFrom', { price: formatRoubles(lowestPrice) })}
+          </Text>
+        )}
+      </Row>
+      {description !== '' && <Text color="textSecondary">{description}</Text>}
+      <Row wraps justify="space-between" style={styles.line}>
+        <PackAvailability pack={pack} />
+        {unitPrice !== null && (
+          <Text variant="caption" color="textSecondary">
+            {unitPrice}
+          </Text>
+        )}
+      </Row>
+      <PrescriptionTag pack={pack} />
+    </ActionCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
-  button: { flex: 1, flexDirection: 'row', gap: spacing.md, padding: spacing.md },
   line: { rowGap: 0 },
   title: { maxWidth: '100%' },
 });

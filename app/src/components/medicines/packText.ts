@@ -12,9 +12,14 @@ export function joinPackParts(...parts: string[]): string {
     .replace(/([\d№]) /g, '$1\u00A0');
 }
 
-/** «таблетки, 500 мг, № 20» */
+/** «500 мг, № 20, таблетки». The strength leads, because it is what tells packs apart. */
 export function formatPackDescription({ form, dosage, packLabel }: PackDescription): string {
-  return joinPackParts(form, dosage, packLabel);
+  return joinPackParts(dosage, packLabel, form);
+}
+
+/** «500 мг, № 20», for a pack among the others of its product. */
+export function formatPackTitle({ tradeName, dosage, packLabel }: PackDescription): string {
+  return joinPackParts(dosage, packLabel) || tradeName;
 }
 
 export function formatIngredients({ activeIngredients }: Pack): string {

@@ -1,68 +1,43 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { palette, radii, spacing } from '../../theme';
-import { Button } from '../common/Button';
 import type { IconName } from '../common/Icon';
 import { StatusMessage } from '../feedback/StatusMessage';
-import { Row } from '../layout/Row';
+import { ConfirmButtons, type ConfirmButtonsProps } from './ConfirmButtons';
 import { ModalFrame } from './ModalFrame';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
-interface Props {
+interface Props extends ConfirmButtonsProps {
   icon: IconName;
   title: string;
   description: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isBusy?: boolean;
-  onConfirm: () => void;
-  onCancel: () => void;
 }
 
 /** Confirms a destructive action. Open while mounted. */
-export function ConfirmDialog({
-  confirmLabel,
-  cancelLabel,
-  isBusy,
-  onConfirm,
-  onCancel,
-  ...message
-}: Props): ReactElement {
-  const { t } = useTranslation();
+export function ConfirmDialog({ icon, title, description, ...buttonProps }: Props): ReactElement {
+  useCloseOnBlur(buttonProps.onCancel);
   return (
-    <ModalFrame title={message.title} position="center" onClose={onCancel}>
-      <ScrollView style={styles.dialog}>
-        <StatusMessage tone="danger" {...message}>
-          <Row wraps style={styles.buttons}>
-            <Button
-              variant="tinted"
-              label={cancelLabel ?? t('cancel')}
-              onPress={onCancel}
-              style={styles.button}
-            />
-            <Button
-              variant="destructive"
-              label={confirmLabel}
-              isBusy={isBusy}
-              onPress={onConfirm}
-              style={styles.button}
-            />
-          </Row>
-        </StatusMessage>
-      </ScrollView>
+    <ModalFrame title={title} position="center" onClose={buttonProps.onCancel}>
+      <View style={styles.dialog}>
+        <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+          <StatusMessage tone="danger" icon={icon} title={title} description={description} />
+        </ScrollView>
+        <View style={styles.buttons}>
+          <ConfirmButtons {...buttonProps} />
+        </View>
+      </View>
     </ModalFrame>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
     width: '90%',
     maxWidth: 400,
     marginBottom: spacing.xxxl,
     borderRadius: radii.sheet,
     backgroundColor: palette.card,
   },
-  buttons: { alignSelf: 'stretch', marginTop: spacing.sm },
-  button: { flexGrow: 1 },
+  buttons: { padding: spacing.lg, paddingTop: spacing.xs },
 });

@@ -23,6 +23,7 @@ export function ModalFrame({ title, position, onClose, children }: Props): React
     >
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={[styles.scrim, { justifyContent: position, paddingTop: insets.top + spacing.xxl }]}
       >
         <Pressable

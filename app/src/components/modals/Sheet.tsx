@@ -1,13 +1,24 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, ScrollView, StyleSheet } from 'react-native';
+import { Animated, Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTransitionValue } from '../../hooks/useTransitionValue';
-import { MAX_CONTENT_WIDTH, palette, radii, shadows, spacing } from '../../theme';
+import {
+  MAX_BAR_FONT_SCALE,
+  MAX_CONTENT_WIDTH,
+  palette,
+  radii,
+  shadows,
+  spacing,
+} from '../../theme';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
+import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
+import { ConfirmButtons } from './ConfirmButtons';
 import { ModalFrame } from './ModalFrame';
+import { UnsavedChangesContext } from './unsavedChanges';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 interface Props {
   title: string;
@@ -22,21 +33,53 @@ export function Sheet({ title, onClose, contentKey, children }: Props): ReactEle
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const translateY = useTransitionValue(0, 240);
+  const [hasUnsavedChanges, setHasUnsavedChanges] = useState(false);
+  const [isCloseRequested, setIsCloseRequested] = useState(false);
+  const isConfirming = isCloseRequested && hasUnsavedChanges;
+  useCloseOnBlur(onClose);
+
+  function requestClose(): void {
+    Keyboard.dismiss();
+    if (hasUnsavedChanges) setIsCloseRequested(true);
+    else onClose();
+  }
+
   return (
-    <ModalFrame title={title} position="flex-end" onClose={onClose}>
+    <ModalFrame title={title} position="flex-end" onClose={requestClose}>
       <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
         <Row style={styles.header}>
-          <Text role="heading" variant="section" style={styles.title}>
-            {title}
+          <Text
+            role="heading"
+            variant="section"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.title}
+          >
+            {isConfirming ? t('discard.title') : title}
           </Text>
-          <IconButton icon="close" color="textSecondary" label={t('close')} onPress={onClose} />
+          <IconButton
+            icon="close"
+            color="textSecondary"
+            label={t('close')}
+            onPress={isConfirming ? () => setIsCloseRequested(false) : requestClose}
+          />
         </Row>
         <ScrollView
           key={contentKey}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
-          {children}
+          {isConfirming && (
+            <ConfirmButtons
+              confirmLabel={t('discard.confirm')}
+              cancelLabel={t('discard.cancel')}
+              onConfirm={onClose}
+              onCancel={() => setIsCloseRequested(false)}
+            />
+          )}
+          {/* Hidden, not unmounted, so that a form keeps its text. */}
+          <Column gap="md" style={isConfirming && styles.hidden}>
+            <UnsavedChangesContext value={setHasUnsavedChanges}>{children}</UnsavedChangesContext>
+          </Column>
         </ScrollView>
       </Animated.View>
     </ModalFrame>
@@ -60,5 +103,6 @@ const styles = StyleSheet.create({
     borderColor: palette.border,
   },
   title: { flex: 1 },
-  content: { gap: spacing.md, padding: spacing.lg },
+  content: { padding: spacing.lg },
+  hidden: { display: 'none' },
 });

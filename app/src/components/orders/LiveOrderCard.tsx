@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { i18n } from '../../i18n/i18n';
+import { joinWithDots } from '../../i18n/textFormat';
 import { useSavedOrders } from '../../store/ordersStore';
 import { palette } from '../../theme';
 import { Card } from '../common/Card';
@@ -11,6 +12,7 @@ import { Icon } from '../common/Icon';
 import { IconDisc } from '../common/IconDisc';
 import { Text } from '../common/Text';
 import { Column } from '../layout/Column';
+import { Decoration } from '../layout/Decoration';
 import { Row } from '../layout/Row';
 
 function describeLiveOrders(orders: readonly Order[]): { title: string; caption: string } {
@@ -18,7 +20,10 @@ function describeLiveOrders(orders: readonly Order[]): { title: string; caption:
     const [{ status, number, pharmacy }] = orders;
     return {
       title: i18n.t(`orders:states.${status}`),
-      caption: `${i18n.t('orders:number', { number })} · ${pharmacy.name}, ${pharmacy.address}`,
+      caption: joinWithDots(
+        i18n.t('orders:number', { number }),
+        `${pharmacy.name}, ${pharmacy.address}`,
+      ),
     };
   }
   const readyCount = orders.filter((order) => order.status === 'ready').length;
@@ -48,7 +53,9 @@ export function LiveOrderCard(): ReactElement | null {
   return (
     <Card testID="live-order" onPress={openLiveOrders} style={styles.card}>
       <Row gap="md">
-        <IconDisc icon="bag-check-outline" tone="success" />
+        <Decoration>
+          <IconDisc icon="bag-check-outline" tone="success" />
+        </Decoration>
         <Column fills>
           <Text variant="cardTitle">{title}</Text>
           <Text variant="caption" color="textSecondary">

@@ -7,6 +7,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { usePlans } from '../../hooks/usePlans';
+import { DOT_SEPARATOR } from '../../i18n/textFormat';
 import { useCartStore } from '../../store/cartStore';
 import { useCity } from '../../store/preferencesStore';
 import { palette } from '../../theme';
@@ -14,6 +15,7 @@ import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Column } from '../layout/Column';
+import { Decoration } from '../layout/Decoration';
 import { Row } from '../layout/Row';
 
 interface Props {
@@ -47,7 +49,9 @@ export function PlansCard({ items, listId }: Props): ReactElement | null {
       style={styles.card}
     >
       <Row>
-        <Icon name="sparkles" />
+        <Decoration>
+          <Icon name="sparkles" />
+        </Decoration>
         <Text variant="header" color="brand" style={styles.title}>
           {t('title')}
         </Text>
@@ -61,7 +65,7 @@ export function PlansCard({ items, listId }: Props): ReactElement | null {
             <Column style={styles.description}>
               <Text>
                 <Text weight="medium">{t('stopCount', { count: plan.stops.length })}</Text>
-                {' · '}
+                {DOT_SEPARATOR}
                 {t('shortCoverage', {
                   coveredCount: plan.coveredCount,
                   itemCount: plannedItems.length,

@@ -6,6 +6,7 @@ import { useIsOffline } from '../../store/connectivityStore';
 import { MAX_BAR_FONT_SCALE, palette, radii, spacing, textStyles } from '../../theme';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
 import { useIsFetchingSuggestions } from './useSuggestionsQuery';
 
 interface Props {
@@ -19,6 +20,7 @@ export function SearchField({ value, onChangeText, autoFocus }: Props): ReactEle
   const { t } = useTranslation('search');
   const inputRef = useRef<TextInput>(null);
   const isOffline = useIsOffline();
+  const isNarrow = useIsNarrowLayout();
   const isFetching = useIsFetchingSuggestions();
 
   function clearText(): void {
@@ -39,7 +41,7 @@ export function SearchField({ value, onChangeText, autoFocus }: Props): ReactEle
         ref={inputRef}
         role="searchbox"
         aria-label={t('field.label')}
-        placeholder={t('field.placeholder')}
+        placeholder={t(isNarrow ? 'field.label' : 'field.placeholder')}
         placeholderTextColor={palette.textSecondary}
         value={value}
         onChangeText={onChangeText}

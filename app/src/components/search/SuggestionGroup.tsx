@@ -32,14 +32,15 @@ export function SuggestionGroup({ suggestions, onPick }: Props): ReactElement {
                 text={suggestion.tradeName}
                 ranges={suggestion.tradeNameRanges}
               />
-              {suggestion.ingredientText !== '' && (
-                <HighlightedText
-                  variant="caption"
-                  color="textSecondary"
-                  text={suggestion.ingredientText}
-                  ranges={suggestion.ingredientRanges}
-                />
-              )}
+              {suggestion.ingredientText !== '' &&
+                suggestion.ingredientText !== suggestion.tradeName && (
+                  <HighlightedText
+                    variant="caption"
+                    color="textSecondary"
+                    text={suggestion.ingredientText}
+                    ranges={suggestion.ingredientRanges}
+                  />
+                )}
               {!suggestion.isInStock && (
                 <Text variant="caption" weight="medium" color="warning">
                   {t('outOfStock', { city: city.namePrepositional })}

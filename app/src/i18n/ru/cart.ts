@@ -17,7 +17,6 @@ export const cart = {
   empty: {
     title: 'В корзине пусто',
     description: 'Найдите лекарство и добавьте его из подходящей аптеки.',
-    action: 'Найти лекарство',
   },
   group: {
     subtotal: 'В этой аптеке',

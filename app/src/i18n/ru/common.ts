@@ -10,6 +10,7 @@ export const common = {
   savedData: 'Сохранённые данные',
   savedDataFrom: 'Сохранённые данные от {{time}}',
   tabs: { Search: 'Поиск', Favourites: 'Избранное', Lists: 'Списки', Account: 'Профиль' },
+  discard: { title: 'Закрыть без сохранения?', confirm: 'Не сохранять', cancel: 'Продолжить ввод' },
   stepper: {
     increase: 'Больше: {{itemName}}',
     decrease: 'Меньше: {{itemName}}',

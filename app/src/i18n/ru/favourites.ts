@@ -12,6 +12,5 @@ export const favourites = {
   empty: {
     title: 'В избранном пока пусто',
     description: 'Нажмите звёздочку <star/> у лекарства, и его цена всегда будет под рукой.',
-    action: 'Найти лекарство',
   },
 } as const;

@@ -12,7 +12,7 @@ export const medicine = {
   pharmacyCount_one: 'В {{count}} аптеке',
   pharmacyCount_few: 'В {{count}} аптеках',
   pharmacyCount_many: 'В {{count}} аптеках',
-  pharmacyCount_other: 'В {{count}} аптеки',
+  pharmacyCount_other: 'В {{count}} аптеках',
   openCount_one: 'открыта {{count}}',
   openCount_few: 'открыто {{count}}',
   openCount_many: 'открыто {{count}}',

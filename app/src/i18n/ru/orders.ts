@@ -20,19 +20,19 @@ export const orders = {
     cancelled: 'Отменён',
     expired: 'Срок брони истёк',
   },
+  submittedStep: 'Оформлен',
   upcomingStep: 'ещё нет',
   stateChanged: {
     ready: 'Заказ №\u00A0{{number}} можно забирать',
     rejected: 'Аптека отклонила заказ №\u00A0{{number}}',
   },
-  tabs: { live: 'Активные', completed: 'Полученные', closed: 'Отмены' },
+  tabs: { live: 'Активные', completed: 'Полученные', closed: 'Остальные' },
   tabLabel: '{{name}} {{orderCount}}',
   empty: {
     live: 'Активных заказов нет',
     completed: 'Полученных заказов нет',
-    closed: 'Отменённых заказов нет',
+    closed: 'Отменённых, отклонённых и просроченных заказов нет',
     description: 'Найдите лекарство и забронируйте его в аптеке.',
-    action: 'Найти лекарство',
   },
   signIn: {
     title: 'Войдите, чтобы видеть заказы',

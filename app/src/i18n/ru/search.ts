@@ -1,4 +1,5 @@
 export const search = {
+  findMedicine: 'Найти лекарство',
   changeCity: '{{city}}, сменить город',
   field: {
     label: 'Поиск лекарства',

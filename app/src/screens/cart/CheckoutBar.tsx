@@ -4,12 +4,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TotalWithAction } from '../../components/cart/TotalWithAction';
 import { Button } from '../../components/common/Button';
-import { Text } from '../../components/common/Text';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { useIsOffline } from '../../store/connectivityStore';
 import { useInFlightStore } from '../../store/inFlightStore';
 import { useSignedInAccount } from '../../store/sessionStore';
-import { MAX_BAR_FONT_SCALE } from '../../theme';
 
 interface Props {
   groups: CartGroup[];
@@ -23,18 +21,7 @@ export function CheckoutBar({ groups, onSubmit }: Props): ReactElement {
   const isSignedIn = useSignedInAccount() !== null;
   const isSending = useInFlightStore(({ orderIds }) => orderIds.length > 0);
   return (
-    <BottomBar>
-      {isOffline && (
-        <Text
-          role="alert"
-          variant="caption"
-          weight="medium"
-          color="warning"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        >
-          {t('submit.offline')}
-        </Text>
-      )}
+    <BottomBar warning={isOffline ? t('submit.offline') : undefined}>
       <TotalWithAction label={t('submit.total')} total={sumGroupTotals(groups)}>
         {isSignedIn ? (
           <Button

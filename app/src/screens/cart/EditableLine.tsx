@@ -34,19 +34,11 @@ export function EditableLine({ line, pharmacyId }: Props): ReactElement {
     <Column gap="sm" testID="cart-line">
       <SwipeToDelete onDelete={() => changeQuantity(0)}>
         <Column gap="xs" style={styles.line}>
-          <Row align="flex-start">
-            <Column fills>
-              <LineDescription line={line} />
-            </Column>
-            <IconButton
-              icon="close"
-              color="textSecondary"
-              label={`${t('group.remove')}: ${line.tradeName}`}
-              onPress={() => changeQuantity(0)}
-            />
-          </Row>
-          <Row wraps justify="space-between">
-            <Column>
+          <Column>
+            <LineDescription line={line} />
+          </Column>
+          <Row wraps justify="flex-end">
+            <Column style={styles.price}>
               <Text variant="header">{formatRoubles(sumLineTotals([line]))}</Text>
               {line.qty > 1 && (
                 <Text variant="caption" color="textSecondary">
@@ -54,12 +46,23 @@ export function EditableLine({ line, pharmacyId }: Props): ReactElement {
                 </Text>
               )}
             </Column>
-            <Stepper
-              value={line.qty}
-              maxValue={getMaxQuantity(line.available)}
-              itemName={line.tradeName}
-              onChange={changeQuantity}
-            />
+            <Row gap="xs">
+              {/* At a quantity of 1 the stepper shows its own bin. */}
+              {line.qty > 1 && (
+                <IconButton
+                  icon="trash-outline"
+                  color="textSecondary"
+                  label={`${t('group.remove')}: ${line.tradeName}`}
+                  onPress={() => changeQuantity(0)}
+                />
+              )}
+              <Stepper
+                value={line.qty}
+                maxValue={getMaxQuantity(line.available)}
+                itemName={line.tradeName}
+                onChange={changeQuantity}
+              />
+            </Row>
           </Row>
         </Column>
       </SwipeToDelete>
@@ -70,4 +73,5 @@ export function EditableLine({ line, pharmacyId }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { backgroundColor: palette.card },
+  price: { flexGrow: 1 },
 });

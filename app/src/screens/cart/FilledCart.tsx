@@ -7,6 +7,7 @@ import { Column } from '../../components/layout/Column';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { PlansCard } from '../../components/plans/PlansCard';
 import { useCartPlanItems } from '../../hooks/useCartPlanItems';
+import { useNow } from '../../hooks/useNow';
 import { submitCart } from '../../services/checkout';
 import { useServices } from '../../services/servicesContext';
 import { useCartStore } from '../../store/cartStore';
@@ -14,6 +15,7 @@ import { useIsOffline } from '../../store/connectivityStore';
 import { CheckoutBar } from './CheckoutBar';
 import { ContactForm } from './ContactForm';
 import { GroupCard } from './GroupCard';
+import { hasStalePrice } from './hasStalePrice';
 import { PlacedOrdersNotice } from './PlacedOrdersNotice';
 import { ReservationTerms } from './ReservationTerms';
 import { useCartCheck } from './useCartCheck';
@@ -25,17 +27,25 @@ export function FilledCart(): ReactElement {
   const { groups, checkout } = useCartStore();
   const isOffline = useIsOffline();
   const cartCheck = useCartCheck();
-  const { items: planItems } = useCartPlanItems();
+  const { query: planQuery, items: planItems } = useCartPlanItems();
+  // Offline the check fails, but the current city may have saved offers.
+  const offersOfCities = cartCheck.data ?? (planQuery.data ? [planQuery.data] : []);
+  const now = useNow();
   const form = useOrderForm();
   const scrollView = useRef<ScrollView>(null);
   const formOffset = useRef(0);
 
   function submitOrders(): void {
     const contact = form.validateForm();
+    if (!contact) {
+      scrollView.current?.scrollTo({ y: formOffset.current, animated: false });
+      form.focusInvalidField();
+      return;
+    }
     Keyboard.dismiss();
-    // Each group reports its own outcome, so a valid form scrolls back to the groups.
-    scrollView.current?.scrollTo({ y: contact ? 0 : formOffset.current });
-    if (contact) void submitCart(backend, contact);
+    // Each group reports its own outcome.
+    scrollView.current?.scrollTo({ y: 0 });
+    void submitCart(backend, contact);
   }
 
   return (
@@ -43,7 +53,9 @@ export function FilledCart(): ReactElement {
       <ScrollContent ref={scrollView}>
         <Column
           gap="md"
-          onLayout={({ nativeEvent }) => (formOffset.current = nativeEvent.layout.height)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            (formOffset.current = layout.y + layout.height)
+          }
         >
           {checkout && <PlacedOrdersNotice checkoutId={checkout.id} />}
           {cartCheck.isError && !isOffline && (
@@ -52,7 +64,11 @@ export function FilledCart(): ReactElement {
             </Notice>
           )}
           {groups.map((group) => (
-            <GroupCard key={group.pharmacy.id} group={group} />
+            <GroupCard
+              key={group.pharmacy.id}
+              group={group}
+              isStale={hasStalePrice(group, offersOfCities, now)}
+            />
           ))}
           {planItems && <PlansCard items={planItems} />}
         </Column>

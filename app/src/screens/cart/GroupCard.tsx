@@ -3,18 +3,24 @@ import { sumLineTotals } from '@medunitsa/domain/money/kopecks';
 import { Fragment, memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineSummary } from '../../components/cart/LineSummary';
-import { PharmacyContact } from '../../components/cart/PharmacyContact';
 import { PrescriptionReminder } from '../../components/cart/PrescriptionReminder';
 import { TotalRow } from '../../components/cart/TotalRow';
 import { Card } from '../../components/common/Card';
 import { Separator } from '../../components/common/Separator';
 import { Tag } from '../../components/common/Tag';
+import { StalePriceTag } from '../../components/offers/StalePriceTag';
+import { PharmacyContact } from '../../components/pharmacies/PharmacyContact';
 import { useCity } from '../../store/preferencesStore';
 import { EditableLine } from './EditableLine';
 import { GroupNotice } from './GroupNotice';
 
+interface Props {
+  group: CartGroup;
+  isStale: boolean;
+}
+
 /** Memoised so that typing in the order form does not render every line. */
-export const GroupCard = memo(function GroupCard({ group }: { group: CartGroup }): ReactElement {
+export const GroupCard = memo(function GroupCard({ group, isStale }: Props): ReactElement {
   const { t } = useTranslation('cart');
   const city = useCity();
   const { pharmacy, lines } = group;
@@ -37,6 +43,7 @@ export const GroupCard = memo(function GroupCard({ group }: { group: CartGroup }
       ))}
       <Separator />
       <PrescriptionReminder lines={lines} />
+      {isStale && <StalePriceTag />}
       <TotalRow label={t('group.subtotal')} total={sumLineTotals(lines)} />
     </Card>
   );

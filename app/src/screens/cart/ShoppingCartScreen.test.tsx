@@ -1,6 +1,7 @@
 import { MEMORY_REGIONS } from '@medunitsa/dev/backend/memoryRegions';
 import { createCartScenario, pressButton } from '@medunitsa/test/components/cartScenario';
 import { screen } from '@testing-library/react-native';
+import { subHours } from 'date-fns/subHours';
 import { updatePreferences } from '../../store/preferencesStore';
 
 let scenario;
@@ -38,6 +39,27 @@ test('restores a removed line with its quantity on undo', async () => {
 
   await screen.findByTestId('plans-card');
   expect(screen.getByTestId('cart-line')).toHaveTextContent(/2\s×\s100\s₽/);
+});
+
+test('marks only the group whose prices are older than a day', async () => {
+  const { server, otherPharmacy, ibuprofen } = scenario;
+  const stock = [{ medicine: ibuprofen, quantity: 5, priceRoubles: 100 }];
+  server.setStock(otherPharmacy, stock, subHours(new Date(), 30));
+  await scenario.addToCart(otherPharmacy, ibuprofen);
+
+  await scenario.launchCart();
+
+  const [freshGroup, staleGroup] = screen.getAllByTestId('cart-group');
+  expect(freshGroup).not.toHaveTextContent(/Цена могла измениться/);
+  expect(staleGroup).toHaveTextContent(/Цена могла измениться/);
+});
+
+test('shows one remove button at a quantity of 1', async () => {
+  await scenario.launchCart();
+
+  await pressButton('Меньше: Ибупрофен');
+
+  expect(screen.getAllByRole('button', { name: /^Убрать/ })).toHaveLength(1);
 });
 
 test('keeps the accepted price in the total when the offer rises', async () => {

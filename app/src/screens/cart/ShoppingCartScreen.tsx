@@ -1,12 +1,11 @@
 import { countPacks } from '@medunitsa/domain/cart/cart';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { FindMedicineButton } from '../../components/search/FindMedicineButton';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useCartStore } from '../../store/cartStore';
 import { FilledCart } from './FilledCart';
@@ -16,7 +15,6 @@ import { usePickupRedirect } from './usePickupRedirect';
 export function ShoppingCartScreen({ navigation }: StackScreenProps<'Cart'>): ReactElement {
   const { t } = useTranslation('cart');
   const { groups, checkout } = useCartStore();
-  const openSearch = useOpenSearch();
   usePickupRedirect(navigation);
 
   const isEmpty = groups.length === 0;
@@ -33,7 +31,7 @@ export function ShoppingCartScreen({ navigation }: StackScreenProps<'Cart'>): Re
             title={t('empty.title')}
             description={t('empty.description')}
           >
-            <Button label={t('empty.action')} onPress={openSearch} />
+            <FindMedicineButton />
           </StatusMessage>
         </ScrollContent>
       ) : (

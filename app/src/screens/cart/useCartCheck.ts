@@ -1,5 +1,5 @@
 import { isGroupLocked, listLines } from '@medunitsa/domain/cart/cart';
-import { buildOfferQuery } from '@medunitsa/domain/cart/cartOffers';
+import { buildOfferQuery, type CityOffers } from '@medunitsa/domain/cart/cartOffers';
 import { groupItems } from '@medunitsa/domain/catalogue/collections';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
@@ -8,7 +8,7 @@ import { useServices } from '../../services/servicesContext';
 import { saveCartOffers, useCartStore } from '../../store/cartStore';
 
 /** Updates the editable groups from their cities' offers, on focus and when their medicines change. */
-export function useCartCheck(): UseQueryResult {
+export function useCartCheck(): UseQueryResult<CityOffers[]> {
   const { backend } = useServices();
   const isFocused = useIsFocused();
   const editableGroups = useCartStore((cart) => cart.groups).filter(
@@ -22,9 +22,11 @@ export function useCartCheck(): UseQueryResult {
     enabled: isFocused && searches.length > 0,
     queryFn: () =>
       Promise.all(
-        searches.map(async ({ cityId, items }) =>
-          saveCartOffers(await fetchListOffers(backend, cityId, items)),
-        ),
+        searches.map(async ({ cityId, items }) => {
+          const cityOffers = await fetchListOffers(backend, cityId, items);
+          saveCartOffers(cityOffers);
+          return cityOffers;
+        }),
       ),
   });
 }

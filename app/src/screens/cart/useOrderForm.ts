@@ -1,6 +1,7 @@
 import { orderContactSchema, type OrderContact } from '@medunitsa/domain/contract/orders';
 import { formatPhone } from '@medunitsa/domain/phones/phoneFormats';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { type TextInput } from 'react-native';
 import { z } from 'zod';
 import { useOrderDraftStore } from '../../store/orderDraftStore';
 import { useSessionStore } from '../../store/sessionStore';
@@ -8,6 +9,7 @@ import { useSessionStore } from '../../store/sessionStore';
 type FieldName = keyof OrderContact;
 
 interface FieldProps {
+  ref: (input: TextInput | null) => void;
   value: string;
   onChangeText: (text: string) => void;
   errorMessage: string | undefined;
@@ -17,12 +19,14 @@ export interface OrderForm {
   getFieldProps(name: FieldName): FieldProps;
   /** Returns the contact, or null after revealing the errors. */
   validateForm(): OrderContact | null;
+  focusInvalidField(): void;
 }
 
 export function useOrderForm(): OrderForm {
   const account = useSessionStore((session) => session.account);
   const draft = useOrderDraftStore();
   const [showsErrors, setShowsErrors] = useState(false);
+  const inputs = useRef(new Map<PropertyKey, TextInput | null>());
   const values = {
     customerName: draft.customerName ?? account?.name ?? '',
     customerPhone: draft.customerPhone ?? (account ? formatPhone({ number: account.phone }) : ''),
@@ -33,6 +37,9 @@ export function useOrderForm(): OrderForm {
 
   return {
     getFieldProps: (name) => ({
+      ref: (input) => {
+        inputs.current.set(name, input);
+      },
       value: values[name],
       onChangeText: (text) => useOrderDraftStore.setState({ [name]: text }),
       errorMessage: errors[name]?.[0],
@@ -40,6 +47,9 @@ export function useOrderForm(): OrderForm {
     validateForm() {
       setShowsErrors(!result.success);
       return result.data ?? null;
+    },
+    focusInvalidField() {
+      if (result.error) inputs.current.get(result.error.issues[0].path[0])?.focus();
     },
   };
 }

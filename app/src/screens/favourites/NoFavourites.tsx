@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { Trans, useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { Icon } from '../../components/common/Icon';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
-import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { FindMedicineButton } from '../../components/search/FindMedicineButton';
 
 export function NoFavourites(): ReactElement {
   const { t } = useTranslation('favourites');
-  const openSearch = useOpenSearch();
   const star = <Icon name="star" size={15} color="star" />;
   return (
     <StatusMessage
@@ -15,7 +13,7 @@ export function NoFavourites(): ReactElement {
       title={t('empty.title')}
       description={<Trans t={t} i18nKey="empty.description" components={{ star }} />}
     >
-      <Button icon="search" label={t('empty.action')} onPress={openSearch} />
+      <FindMedicineButton />
     </StatusMessage>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { StalePriceTag } from '../../components/offers/StalePriceTag';
 import { useNow } from '../../hooks/useNow';
 
 interface Props {
@@ -20,7 +21,7 @@ interface Props {
 
 /** The covered count and the subtotal, as the button that expands a result's items. */
 export function CoverageSummary({ row, isExpanded, onToggle }: Props): ReactElement {
-  const { t } = useTranslation(['lists', 'offers']);
+  const { t } = useTranslation('lists');
   const now = useNow();
   const { coveredCount, subtotal, bestOffers } = row;
   const itemCount = bestOffers.length;
@@ -35,7 +36,7 @@ export function CoverageSummary({ row, isExpanded, onToggle }: Props): ReactElem
             icon={isComplete ? 'checkmark-circle' : 'alert-circle'}
             label={t('results.coverage', { coveredCount, itemCount })}
           />
-          {isStale && <Tag tone="warning" label={t('offers:row.stale')} />}
+          {isStale && <StalePriceTag />}
           <Row gap="xs">
             <Text weight="medium" color="brand">
               {t(isExpanded ? 'results.hideDetails' : 'results.showDetails')}

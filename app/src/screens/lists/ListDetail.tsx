@@ -4,13 +4,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SavedCollectionsBanner } from '../../components/collections/SavedCollectionsBanner';
 import { Button } from '../../components/common/Button';
-import { Text } from '../../components/common/Text';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { BottomBar } from '../../components/layout/BottomBar';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { useIsOffline } from '../../store/connectivityStore';
+import { useCity } from '../../store/preferencesStore';
+import { useHasSavedListOffers } from '../../store/savedListOffersStore';
 import { ListLineCard } from './ListLineCard';
 import { RenameListButton } from './RenameListButton';
 import { useListLines } from './useListLines';
@@ -19,6 +20,8 @@ export function ListDetail({ list }: { list: MedList }): ReactElement {
   const { t } = useTranslation('lists');
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const hasSavedOffers = useHasSavedListOffers(useCity().id, list.items);
+  const canSearch = !isOffline || hasSavedOffers;
   const lines = useListLines(list);
   const hasLines = lines.length > 0;
 
@@ -46,16 +49,11 @@ export function ListDetail({ list }: { list: MedList }): ReactElement {
             ))}
             {addButton}
           </ScrollContent>
-          <BottomBar>
-            {isOffline && (
-              <Text variant="caption" color="warning" align="center">
-                {t('detail.offline')}
-              </Text>
-            )}
+          <BottomBar warning={canSearch ? undefined : t('detail.offline')}>
             <Button
               icon="search"
               label={t('detail.find')}
-              isDisabled={isOffline}
+              isDisabled={!canSearch}
               onPress={() => navigation.navigate('ListResults', { listId: list.id })}
             />
           </BottomBar>

@@ -83,7 +83,7 @@ test('says so when a filter leaves no pharmacy', async () => {
   });
   await launchResults();
   fireEvent.press(await screen.findByRole('checkbox', { name: '24 часа' }));
-  expect(await screen.findByText('В круглосуточных аптеках нет')).toBeOnTheScreen();
+  expect(await screen.findByText('Нет в круглосуточных аптеках')).toBeOnTheScreen();
 });
 
 test('offers analogues of each item when the city has none of them', async () => {

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/common/Text';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { PackCard } from '../../components/medicines/PackCard';
-import { joinPackParts } from '../../components/medicines/packText';
+import { formatPackTitle } from '../../components/medicines/packText';
 import { Sheet } from '../../components/modals/Sheet';
 import { usePacksQuery } from '../../hooks/usePacksQuery';
 
@@ -30,17 +30,16 @@ export function PackPickerSheet({ suggestion, onPick, onClose }: Props): ReactEl
     ...unavailablePacks,
   ];
   return (
-    <Sheet title={suggestion.tradeName} onClose={onClose}>
-      {query.data ? (
-        <Text color="textSecondary">{t('adding.choosePack')}</Text>
-      ) : (
-        <QueryFallback query={query} />
-      )}
+    <Sheet title={t('adding.choosePack')} onClose={onClose}>
+      <Text variant="header" color="brand">
+        {suggestion.tradeName}
+      </Text>
+      {!query.data && <QueryFallback query={query} />}
       {packs.map((pack) => (
         <PackCard
           key={pack.medicineId}
           pack={pack}
-          title={joinPackParts(pack.dosage, pack.packLabel) || pack.tradeName}
+          title={formatPackTitle(pack)}
           description={pack.form}
           isHighlighted={preferredPacks.includes(pack)}
           onPress={() => onPick(pack)}

@@ -4,16 +4,13 @@ import { getListCoverage } from '@medunitsa/domain/lists/listCoverage';
 import type { ListRow } from '@medunitsa/domain/lists/listRows';
 import { useRecyclingState } from '@shopify/flash-list';
 import { memo, type ReactElement } from 'react';
-import { CallButton } from '../../components/call/CallButton';
+import { AddAvailableButton } from '../../components/cart/AddAvailableButton';
 import { LineSummary } from '../../components/cart/LineSummary';
 import { Card } from '../../components/common/Card';
 import { Separator } from '../../components/common/Separator';
 import { Column } from '../../components/layout/Column';
-import { Row } from '../../components/layout/Row';
 import { PrescriptionTag } from '../../components/medicines/PrescriptionTag';
-import { PharmacyHeading } from '../../components/pharmacies/PharmacyHeading';
-import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
-import { AddAvailableButton } from './AddAvailableButton';
+import { PharmacyContact } from '../../components/pharmacies/PharmacyContact';
 import { CoverageSummary } from './CoverageSummary';
 import { ShortageLine } from './ShortageLine';
 
@@ -28,7 +25,6 @@ interface Props {
 
 export const ResultCard = memo(function ResultCard({ row, rows, items }: Props): ReactElement {
   const { pharmacy } = row;
-  const formatDistanceLabel = useDistanceFormatter();
   const [isExpanded, setIsExpanded] = useRecyclingState(false, [pharmacy.id]);
   const isBest = row === rows[0] && row.coveredCount > 0;
 
@@ -42,15 +38,7 @@ export const ResultCard = memo(function ResultCard({ row, rows, items }: Props):
 
   return (
     <Card testID="list-result" isHighlighted={isBest}>
-      <Row align="flex-start">
-        <Column fills>
-          <PharmacyHeading
-            pharmacy={pharmacy}
-            distanceLabel={formatDistanceLabel(row.distanceKm)}
-          />
-        </Column>
-        <CallButton pharmacy={pharmacy} subject={{ kind: 'list', items, rows }} />
-      </Row>
+      <PharmacyContact pharmacy={pharmacy} callSubject={{ kind: 'list', items, rows }} />
       <Separator />
       <Column gap="sm">
         <CoverageSummary

@@ -23,8 +23,8 @@ test('lists the same form and strength before a cheaper other strength', async (
 
   const [firstCard, secondCard] = await screen.findAllByTestId('pack-card');
 
-  expect(firstCard).toHaveTextContent(/Ибупрофен.*от 50 ₽.*таблетки, 200 мг/);
-  expect(secondCard).toHaveTextContent(/Фаспик.*от 30 ₽.*таблетки, 400 мг/);
+  expect(firstCard).toHaveTextContent(/Ибупрофен.*от 50 ₽.*200 мг.*таблетки/);
+  expect(secondCard).toHaveTextContent(/Фаспик.*от 30 ₽.*400 мг.*таблетки/);
 });
 
 test('opens Medicine results with the listed pack first', async () => {

@@ -67,7 +67,7 @@ export function AnaloguesScreen({ route }: StackScreenProps<'Analogues'>): React
         ListEmptyComponent={
           analoguesQuery.data ? emptyMessage : <QueryFallback query={analoguesQuery} />
         }
-        ListFooterComponent={MedicalDisclaimer}
+        ListFooterComponent={analoguesQuery.data ? MedicalDisclaimer : null}
         {...scrollProps}
         {...pullToRefresh}
       />

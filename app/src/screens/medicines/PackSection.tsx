@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Column } from '../../components/layout/Column';
 import { PackCard } from '../../components/medicines/PackCard';
-import { joinPackParts } from '../../components/medicines/packText';
+import { formatPackTitle } from '../../components/medicines/packText';
 import { SectionTitle } from './SectionTitle';
 
 interface Props {
@@ -29,7 +29,7 @@ export function PackSection({
         <PackCard
           key={pack.medicineId}
           pack={pack}
-          title={joinPackParts(pack.dosage, pack.packLabel) || pack.tradeName}
+          title={formatPackTitle(pack)}
           description={showsForm ? pack.form : ''}
           isHighlighted={isHighlighted}
           onPress={() => navigation.navigate('Offers', { medicineId: pack.medicineId })}

@@ -2,16 +2,13 @@ import type { PricedPack } from '@medunitsa/domain/contract/catalogue';
 import { buildPackSections } from '@medunitsa/domain/offers/packSections';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { capitaliseText } from '../../i18n/textFormat';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { PackSection } from './PackSection';
 
 interface Props {
   packs: readonly PricedPack[];
   preferredMedicineIds?: readonly string[];
-}
-
-function capitaliseText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 export function PackSectionList({ packs, preferredMedicineIds }: Props): ReactElement {

@@ -7,16 +7,20 @@ import { Row } from '../../components/layout/Row';
 import { AnaloguesPill } from '../../components/medicines/AnaloguesPill';
 import { formatIngredients } from '../../components/medicines/packText';
 
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 export function ProductHeading({ pack }: { pack: Pack }): ReactElement {
+  const ingredients = formatIngredients(pack);
+  const titleVariant = pack.tradeName.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'title';
   return (
     <Row wraps justify="space-between">
       <Column style={styles.names}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={titleVariant}>
           {pack.tradeName}
         </Text>
-        {pack.activeIngredients.length > 0 && (
+        {ingredients !== '' && ingredients !== pack.tradeName && (
           <Text weight="medium" color="brand">
-            {formatIngredients(pack)}
+            {ingredients}
           </Text>
         )}
       </Column>

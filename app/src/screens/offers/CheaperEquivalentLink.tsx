@@ -7,8 +7,9 @@ import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { formatUnitPrice, joinPackParts } from '../../components/medicines/packText';
-import { palette, radii, spacing } from '../../theme';
+import { palette, spacing } from '../../theme';
 
 export function CheaperEquivalentLink({ pack }: { pack: PricedPack }): ReactElement | null {
   const { t } = useTranslation('offers', { keyPrefix: 'cheaperEquivalent' });
@@ -21,7 +22,9 @@ export function CheaperEquivalentLink({ pack }: { pack: PricedPack }): ReactElem
       onPress={() => navigation.dispatch(StackActions.push('Offers', { medicineId }))}
       style={styles.link}
     >
-      <Icon name="trending-down" size={18} color="analogue" />
+      <Decoration>
+        <Icon name="trending-down" size={18} color="analogue" />
+      </Decoration>
       <Column fills>
         <Text variant="caption" weight="semibold" color="analogue">
           {t('title', { name: joinPackParts(pack.tradeName, pack.packLabel) })}
@@ -40,10 +43,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: spacing.sm,
-    paddingHorizontal: spacing.sm,
+    // As wide as the rows below it.
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.field,
     backgroundColor: palette.analogueTint,
   },
 });

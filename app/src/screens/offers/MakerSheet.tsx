@@ -3,8 +3,8 @@ import type { MakerOption } from '@medunitsa/domain/offers/makers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
+import { Checkbox } from '../../components/controls/Checkbox';
 import { Sheet } from '../../components/modals/Sheet';
-import { MakerCheckbox } from './MakerCheckbox';
 
 interface Props {
   options: readonly MakerOption[];
@@ -26,18 +26,18 @@ export function MakerSheet({ options, manufacturers, onChange, onClose }: Props)
 
   return (
     <Sheet title={t('title')} onClose={onClose}>
-      <MakerCheckbox
+      <Checkbox
         label={t('any')}
         isChecked={manufacturers.length === 0}
-        onPress={() => onChange([])}
+        onChange={() => onChange([])}
       />
       {options.map(({ manufacturer, lowestPrice, pharmacyCount }) => (
-        <MakerCheckbox
+        <Checkbox
           key={manufacturer}
           label={manufacturer || t('unknown')}
           caption={t('option', { price: formatRoubles(lowestPrice), count: pharmacyCount })}
           isChecked={manufacturers.includes(manufacturer)}
-          onPress={() => toggleManufacturer(manufacturer)}
+          onChange={() => toggleManufacturer(manufacturer)}
         />
       ))}
       <Button label={t('done')} onPress={onClose} />

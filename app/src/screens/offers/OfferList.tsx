@@ -4,6 +4,7 @@ import type { OfferSummary } from '@medunitsa/domain/offers/offerSummary';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { MedicalDisclaimer } from '../../components/medicines/MedicalDisclaimer';
+import { OfferListRow } from '../../components/offers/OfferListRow';
 import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
 import { useGutter } from '../../hooks/useGutter';
 import { useOfferFilters } from '../../hooks/useOfferFilters';
@@ -12,7 +13,6 @@ import { useScrollProps } from '../../hooks/useScrollProps';
 import { useMakerFilter } from '../../store/makerFilterStore';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { spacing } from '../../theme';
-import { OfferListRow } from './OfferListRow';
 
 const DRAW_DISTANCE = 250;
 

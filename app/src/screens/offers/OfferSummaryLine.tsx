@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/common/Text';
 import { PillRow } from '../../components/filters/PillRow';
+import { useTextColumnStyle } from '../../components/layout/useTextColumnStyle';
 import { AnaloguesPill } from '../../components/medicines/AnaloguesPill';
 import { PrescriptionTag } from '../../components/medicines/PrescriptionTag';
 import { spacing } from '../../theme';
 import { PriceRangeText } from './PriceRangeText';
-import { useTextColumnStyle } from './useTextColumnStyle';
 
 interface Props {
   pack: Pack;
@@ -40,5 +40,5 @@ export function OfferSummaryLine({ pack, summary }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingBottom: spacing.sm },
+  line: { paddingBottom: spacing.xs },
 });

@@ -2,6 +2,8 @@ import type { PricedPack } from '@medunitsa/domain/contract/catalogue';
 import type { PackOffers } from '@medunitsa/domain/contract/offers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { MaxFontScaleContext } from '../../components/common/fontScaleContext';
 import { FilterPills } from '../../components/filters/FilterPills';
 import { NoOpenPharmacies } from '../../components/filters/NoOpenPharmacies';
 import { Pill } from '../../components/filters/Pill';
@@ -9,13 +11,18 @@ import { Column } from '../../components/layout/Column';
 import { OffersMap } from '../../components/maps/OffersMap';
 import { AnaloguesPill } from '../../components/medicines/AnaloguesPill';
 import { OutOfStockMessage } from '../../components/medicines/OutOfStockMessage';
+import { useGutter } from '../../hooks/useGutter';
 import { setMakerFilter } from '../../store/makerFilterStore';
+import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { CheaperEquivalentLink } from './CheaperEquivalentLink';
 import { MakerSheet } from './MakerSheet';
 import { OfferList } from './OfferList';
 import { OffersToolbar } from './OffersToolbar';
 import { OfferSummaryLine } from './OfferSummaryLine';
 import { useOfferRows } from './useOfferRows';
+
+/** Below this window height, divided by the font scale, the toolbar scrolls with the list. */
+const MIN_HEIGHT_FOR_FIXED_TOOLBAR = 560;
 
 interface Props {
   packOffers: PackOffers;
@@ -26,6 +33,8 @@ interface Props {
 export function OffersContent({ packOffers, cheaperPack, refetch }: Props): ReactElement {
   const { t } = useTranslation('offers');
   const { makerOptions, manufacturers, candidateRows, rows, summary } = useOfferRows(packOffers);
+  const gutter = useGutter();
+  const { height, fontScale } = useWindowDimensions();
   const [isMapShown, setIsMapShown] = useState(false);
   const [isMakerSheetOpen, setIsMakerSheetOpen] = useState(false);
   const { pack } = packOffers;
@@ -37,9 +46,11 @@ export function OffersContent({ packOffers, cheaperPack, refetch }: Props): Reac
     );
 
   const makerCount = manufacturers.length;
+  // A third pill can take another line from the map, so there it appears only while it applies.
+  const showsMakerPill = makerOptions.length > 1 && (!isMapShown || makerCount > 0);
   const filterPills = (
     <FilterPills>
-      {makerOptions.length > 1 && (
+      {showsMakerPill && (
         <Pill
           variant="filter"
           label={makerCount > 0 ? t('makers.selected', { makerCount }) : t('makers.title')}
@@ -49,15 +60,23 @@ export function OffersContent({ packOffers, cheaperPack, refetch }: Props): Reac
       )}
     </FilterPills>
   );
+  const toolbar = (
+    <OffersToolbar
+      medicineId={pack.medicineId}
+      isMapShown={isMapShown}
+      onToggleMap={() => setIsMapShown(!isMapShown)}
+    />
+  );
+  const isToolbarFixed = isMapShown || height / fontScale >= MIN_HEIGHT_FOR_FIXED_TOOLBAR;
+
   return (
     <>
-      <OffersToolbar
-        summary={summary}
-        isMapShown={isMapShown}
-        onToggleMap={() => setIsMapShown(!isMapShown)}
-      >
-        {isMapShown && filterPills}
-      </OffersToolbar>
+      {isToolbarFixed && (
+        <View style={{ paddingHorizontal: gutter }}>
+          {toolbar}
+          {isMapShown && filterPills}
+        </View>
+      )}
       {isMapShown && rows.length > 0 ? (
         <Column fills>
           <OffersMap pack={pack} rows={rows} />
@@ -66,15 +85,16 @@ export function OffersContent({ packOffers, cheaperPack, refetch }: Props): Reac
         <OfferList
           {...listProps}
           header={
-            <>
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              {!isToolbarFixed && toolbar}
               {!isMapShown && filterPills}
               {summary && <OfferSummaryLine pack={pack} summary={summary} />}
               {summary && cheaperPack && <CheaperEquivalentLink pack={cheaperPack} />}
-            </>
+            </MaxFontScaleContext>
           }
           emptyMessage={
             <NoOpenPharmacies candidates={candidateRows}>
-              <AnaloguesPill medicineId={pack.medicineId} />
+              {!isMapShown && <AnaloguesPill medicineId={pack.medicineId} />}
             </NoOpenPharmacies>
           }
         />

@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CartOverlay } from '../../components/cart/CartOverlay';
-import { FavouriteButton } from '../../components/favourites/FavouriteButton';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { SavedDataBanner } from '../../components/feedback/SavedDataBanner';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { AddToListButton } from '../../components/lists/AddToListButton';
-import { joinPackParts } from '../../components/medicines/packText';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import type { StackScreenProps } from '../../navigation/routes';
 import { OffersContent } from './OffersContent';
+import { OffersHeader } from './OffersHeader';
 import { useCheaperEquivalentQuery } from './useCheaperEquivalentQuery';
 import { usePackOffers } from './usePackOffers';
 
@@ -23,22 +21,9 @@ export function OffersScreen({ route }: StackScreenProps<'Offers'>): ReactElemen
   useRefetchOnReturn(offersQuery.refetch);
   useRefetchOnReturn(equivalentQuery.refetch);
 
-  const pack = packOffers?.pack;
   return (
     <Screen>
-      <ScreenHeader
-        title={pack?.tradeName ?? t('title')}
-        // The form goes last: a long one is truncated, and the strength must stay visible.
-        subtitle={pack && joinPackParts(pack.dosage, pack.packLabel, pack.form)}
-        actions={
-          pack && (
-            <>
-              <AddToListButton pack={pack} />
-              <FavouriteButton pack={pack} />
-            </>
-          )
-        }
-      />
+      {packOffers ? <OffersHeader pack={packOffers.pack} /> : <ScreenHeader title={t('title')} />}
       {packOffers ? (
         <>
           <SavedDataBanner query={offersQuery} savedAt={offersQuery.dataUpdatedAt} />

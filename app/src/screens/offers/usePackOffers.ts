@@ -36,12 +36,14 @@ function useOffersQuery(medicineId: string): UseQueryResult<PackOffers> {
 export function usePackOffers(medicineId: string): PackOffersResult {
   const offersQuery = useOffersQuery(medicineId);
   const isOffline = useIsOffline();
-  const hasDirectory = usePharmaciesById().size > 0;
+  const pharmaciesById = usePharmaciesById();
+  const offers = offersQuery.data?.offers ?? [];
 
   // Saved prices are shown only under the banner, which appears when the request fails.
   const isAwaitingResponse = !offersQuery.isFetched && !isOffline;
   // Only one city's directory is kept, and offers without it would read as "out of stock".
-  const lacksDirectory = !hasDirectory && offersQuery.data?.offers.length !== 0;
+  const lacksDirectory =
+    offers.length > 0 && !offers.some(({ pharmacyId }) => pharmaciesById.has(pharmacyId));
   return {
     offersQuery,
     packOffers: isAwaitingResponse || lacksDirectory ? undefined : offersQuery.data,

@@ -17,7 +17,7 @@ test('lists and counts orders under the tab of their state', async () => {
   await launchApp('/orders');
   await screen.findByRole('tab', { name: /Активные\s2/ });
 
-  fireEvent.press(screen.getByRole('tab', { name: /Отмены\s1/ }));
+  fireEvent.press(screen.getByRole('tab', { name: /Остальные\s1/ }));
 
   expect(await screen.findByTestId('order-row')).toHaveTextContent(
     new RegExp(cancelledOrder.number),

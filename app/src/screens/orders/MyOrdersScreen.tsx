@@ -1,17 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { ListGap } from '../../components/layout/ListGap';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
-import { useOpenSearch } from '../../hooks/useOpenSearch';
+import { FindMedicineButton } from '../../components/search/FindMedicineButton';
 import { useOrdersQuery } from '../../hooks/useOrdersQuery';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { useScrollProps } from '../../hooks/useScrollProps';
-import { useOrdersStore } from '../../store/ordersStore';
+import { useOrdersStore, useSavedOrders } from '../../store/ordersStore';
 import { getDefaultCategory, selectCategoryOrders, type OrderCategory } from './orderCategories';
 import { OrderRow } from './OrderRow';
 import { OrdersBanner } from './OrdersBanner';
@@ -21,10 +20,10 @@ import { OrderTabs } from './OrderTabs';
 export function MyOrdersScreen(): ReactElement {
   const { t } = useTranslation('orders');
   const query = useOrdersQuery();
-  const { orders, savedAt } = useOrdersStore();
+  const orders = useSavedOrders();
+  const savedAt = useOrdersStore((state) => state.savedAt);
   const pullToRefresh = usePullToRefresh(query.refetch);
   const scrollProps = useScrollProps();
-  const openSearch = useOpenSearch();
   const [chosenCategory, setChosenCategory] = useState<OrderCategory | null>(null);
   const category = chosenCategory ?? getDefaultCategory(orders);
 
@@ -56,7 +55,7 @@ export function MyOrdersScreen(): ReactElement {
             title={t(`empty.${category}`)}
             description={t('empty.description')}
           >
-            <Button label={t('empty.action')} onPress={openSearch} />
+            <FindMedicineButton />
           </StatusMessage>
         }
         {...scrollProps}

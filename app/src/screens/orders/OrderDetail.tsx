@@ -4,16 +4,18 @@ import { formatPhone } from '@medunitsa/domain/phones/phoneFormats';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PharmacyContact } from '../../components/cart/PharmacyContact';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { PharmacyContact } from '../../components/pharmacies/PharmacyContact';
 import { useSavedOrders } from '../../store/ordersStore';
+import { palette } from '../../theme';
 import { CancelOrderButton } from './CancelOrderButton';
-import { NumberCard } from './NumberCard';
 import { OrderContents } from './OrderContents';
 import { OrderNotice } from './OrderNotice';
+import { OrderNumberRow } from './OrderNumberRow';
 import { ReorderButton } from './ReorderButton';
 import { Timeline } from './Timeline';
 import { WaitNotice } from './WaitNotice';
@@ -25,7 +27,9 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
   const orderCount = useSavedOrders().filter((saved) => saved.checkoutId === checkoutId).length;
   return (
     <>
-      <NumberCard order={order} />
+      <Card testID="order-number" style={styles.numberCard}>
+        <OrderNumberRow isInverse order={order} />
+      </Card>
       <OrderNotice order={order} />
       <WaitNotice orders={[order]} />
       <Card>
@@ -65,3 +69,7 @@ export function OrderDetail({ order }: { order: Order }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  numberCard: { borderColor: palette.brand, backgroundColor: palette.brand },
+});

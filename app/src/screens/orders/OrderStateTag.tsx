@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { IconName } from '../../components/common/Icon';
 import { Tag } from '../../components/common/Tag';
-import { Column } from '../../components/layout/Column';
 import type { Tone } from '../../theme';
 
 const STATE_APPEARANCES: Record<OrderState, { tone: Tone; icon: IconName }> = {
@@ -19,14 +18,9 @@ const STATE_APPEARANCES: Record<OrderState, { tone: Tone; icon: IconName }> = {
 
 export function OrderStateTag({ status }: { status: OrderState }): ReactElement {
   const { t } = useTranslation('orders');
-  // The wrapper lets a row centre the tag, which aligns itself to the start.
-  return (
-    <Column style={styles.wrapper}>
-      <Tag label={t(`states.${status}`)} {...STATE_APPEARANCES[status]} />
-    </Column>
-  );
+  return <Tag label={t(`states.${status}`)} style={styles.tag} {...STATE_APPEARANCES[status]} />;
 }
 
 const styles = StyleSheet.create({
-  wrapper: { maxWidth: '100%' },
+  tag: { alignSelf: 'center' },
 });

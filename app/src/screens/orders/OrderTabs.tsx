@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { useGutter } from '../../hooks/useGutter';
-import { MAX_BAR_FONT_SCALE, palette, spacing } from '../../theme';
+import { MAX_TAB_FONT_SCALE, palette, spacing } from '../../theme';
 import { ORDER_CATEGORIES, selectCategoryOrders, type OrderCategory } from './orderCategories';
 
 interface Props {
@@ -33,7 +33,8 @@ export function OrderTabs({ orders, selectedCategory, onSelect }: Props): ReactE
             <Text
               weight="medium"
               color={isSelected ? 'brand' : 'textSecondary'}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              align="center"
+              maxFontSizeMultiplier={MAX_TAB_FONT_SCALE}
             >
               {t('tabLabel', { name: t(`tabs.${category}`), orderCount })}
             </Text>
@@ -45,9 +46,10 @@ export function OrderTabs({ orders, selectedCategory, onSelect }: Props): ReactE
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: palette.card },
+  tabs: { flexDirection: 'row', backgroundColor: palette.card },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -5,18 +5,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatTradeNames } from '../../components/cart/lineText';
-import { PharmacyContact } from '../../components/cart/PharmacyContact';
 import { PrescriptionReminder } from '../../components/cart/PrescriptionReminder';
 import { TotalRow } from '../../components/cart/TotalRow';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { Separator } from '../../components/common/Separator';
 import { Text } from '../../components/common/Text';
-import { Column } from '../../components/layout/Column';
 import { Row } from '../../components/layout/Row';
+import { PharmacyContact } from '../../components/pharmacies/PharmacyContact';
 import { CancelOrderButton } from './CancelOrderButton';
 import { OrderNotice } from './OrderNotice';
-import { OrderStateTag } from './OrderStateTag';
+import { OrderNumberRow } from './OrderNumberRow';
 
 export function PickupCard({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation('orders');
@@ -24,17 +23,7 @@ export function PickupCard({ order }: { order: Order }): ReactElement {
   const isLive = isLiveState(order.status);
   return (
     <Card testID="pickup-order">
-      <Row wraps justify="space-between">
-        <Column>
-          <Text variant="caption" color="textSecondary">
-            {t('numberCaption')}
-          </Text>
-          <Text selectable variant="title" color="brand">
-            {order.number}
-          </Text>
-        </Column>
-        <OrderStateTag status={order.status} />
-      </Row>
+      <OrderNumberRow order={order} />
       <Separator />
       <PharmacyContact
         pharmacy={order.pharmacy}

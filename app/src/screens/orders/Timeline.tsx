@@ -32,7 +32,8 @@ export function Timeline({ order }: { order: Order }): ReactElement {
         const { icon, nodeColor, textColor } = STEP_APPEARANCES[progress];
         const hasNextStep = index < steps.length - 1;
         const isUpcoming = progress === 'upcoming';
-        const state = t(`states.${status}`);
+        const isPastSubmission = status === 'submitted' && progress === 'done';
+        const state = t(isPastSubmission ? 'submittedStep' : `states.${status}`);
         return (
           <View key={status} style={styles.step}>
             <View style={styles.rail}>

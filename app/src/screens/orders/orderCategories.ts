@@ -9,8 +9,11 @@ function getCategory({ status }: Order): OrderCategory {
   return status === 'completed' ? 'completed' : 'closed';
 }
 
+/** Orders that are ready to collect come first. */
 export function selectCategoryOrders(orders: readonly Order[], category: OrderCategory): Order[] {
-  return orders.filter((order) => getCategory(order) === category);
+  return orders
+    .filter((order) => getCategory(order) === category)
+    .sort((first, second) => Number(second.status === 'ready') - Number(first.status === 'ready'));
 }
 
 /** Live orders if there are any, else the category of the newest order, such as a rejected one. */

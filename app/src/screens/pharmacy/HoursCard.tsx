@@ -14,7 +14,7 @@ export function HoursCard({ pharmacy }: { pharmacy: Pharmacy }): ReactElement {
   return (
     <Card>
       <Column>
-        <Text role="heading" variant="section">
+        <Text role="heading" variant="header">
           {t('title')}
         </Text>
         <Text variant="caption" color="textSecondary">

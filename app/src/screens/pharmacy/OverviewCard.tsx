@@ -7,11 +7,11 @@ import { Separator } from '../../components/common/Separator';
 import { Tag } from '../../components/common/Tag';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { Row } from '../../components/layout/Row';
 import { OpenStateText } from '../../components/pharmacies/OpenStateText';
 import { usePharmacyDistanceLabel } from '../../components/pharmacies/usePharmacyDistanceLabel';
 import { usePosition } from '../../store/locationStore';
-import { useTextColumnStyle } from '../offers/useTextColumnStyle';
 import { FactRow } from './FactRow';
 import { PriceAgeText } from './PriceAgeText';
 
@@ -23,14 +23,15 @@ interface Props {
 
 export function OverviewCard({ pharmacy, pricesUpdatedAt }: Props): ReactElement {
   const { t } = useTranslation('pharmacy');
-  const titleStyle = useTextColumnStyle(180);
   const distance = usePharmacyDistanceLabel(pharmacy);
   const hasPosition = usePosition() !== null;
   return (
     <Card>
-      <Row wraps gap="md" align="flex-start">
-        <IconDisc icon="storefront-outline" size={48} />
-        <Column gap="xs" style={titleStyle}>
+      <Row gap="md" align="flex-start">
+        <Decoration>
+          <IconDisc icon="storefront-outline" size={48} />
+        </Decoration>
+        <Column gap="xs" fills>
           <Text role="heading" variant="section">
             {pharmacy.name}
           </Text>

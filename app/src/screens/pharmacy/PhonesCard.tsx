@@ -16,7 +16,7 @@ export function PhonesCard({ pharmacy, subject }: Props): ReactElement {
   const { t } = useTranslation('pharmacy');
   return (
     <Card>
-      <Text role="heading" variant="section">
+      <Text role="heading" variant="header">
         {t(pharmacy.phones.length > 1 ? 'phones' : 'phone')}
       </Text>
       {pharmacy.phones.map((phone) => (

@@ -7,11 +7,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { LineSummary } from '../../components/cart/LineSummary';
-import { PharmacyContact } from '../../components/cart/PharmacyContact';
 import { PrescriptionReminder } from '../../components/cart/PrescriptionReminder';
 import { Tag } from '../../components/common/Tag';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { StalePriceTag } from '../../components/offers/StalePriceTag';
+import { PharmacyContact } from '../../components/pharmacies/PharmacyContact';
 import { useNow } from '../../hooks/useNow';
 import { palette, radii, spacing } from '../../theme';
 
@@ -42,7 +43,7 @@ export function PlanStopSection({ stop, replacedLines }: Props): ReactElement {
           );
         })}
         <PrescriptionReminder lines={lines} />
-        {hasStalePrice && <Tag tone="warning" icon="time-outline" label={t('stalePrice')} />}
+        {hasStalePrice && <StalePriceTag />}
         {lines.length > 1 && (
           <Text weight="medium" color="brand" align="right">
             {t('subtotal', { amount: formatRoubles(stop.subtotal) })}

@@ -65,7 +65,7 @@ test('offers to reset a filter that leaves no plan', async () => {
   updatePreferences({ only24h: true });
   await launchListPlans([scenario.ibuprofen]);
 
-  await pressButton('Сбросить условия');
+  await pressButton('Сбросить фильтры');
 
   expect(await screen.findByTestId('plan')).toBeOnTheScreen();
 });

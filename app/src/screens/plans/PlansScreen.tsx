@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/common/Button';
 import { QueryFallback } from '../../components/feedback/QueryFallback';
 import { SavedDataBanner } from '../../components/feedback/SavedDataBanner';
 import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { ScrollContent } from '../../components/layout/ScrollContent';
+import { FindMedicineButton } from '../../components/search/FindMedicineButton';
 import { useCartPlanItems } from '../../hooks/useCartPlanItems';
 import { useListOffersQuery } from '../../hooks/useListOffersQuery';
-import { useOpenSearch } from '../../hooks/useOpenSearch';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useList } from '../../store/collectionsStore';
 import { useCity } from '../../store/preferencesStore';
@@ -17,7 +16,6 @@ import { PlanList } from './PlanList';
 
 export function PlansScreen({ route }: StackScreenProps<'Plans'>): ReactElement {
   const { t } = useTranslation('plans');
-  const openSearch = useOpenSearch();
   const listId = route.params?.listId;
   const isForCart = listId === undefined;
   const list = useList(listId);
@@ -35,7 +33,7 @@ export function PlansScreen({ route }: StackScreenProps<'Plans'>): ReactElement 
         title={t('noItems.title')}
         description={t('noItems.description')}
       >
-        <Button label={t('noItems.action')} onPress={openSearch} />
+        <FindMedicineButton />
       </StatusMessage>
     );
   }

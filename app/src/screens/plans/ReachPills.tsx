@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pill } from '../../components/filters/Pill';
 import { PillRow } from '../../components/filters/PillRow';
+import { RadioPills } from '../../components/filters/RadioPills';
 import { useServices } from '../../services/servicesContext';
 import { requestLocation, useLocationStore, usePosition } from '../../store/locationStore';
 import { updatePreferences, usePreferencesStore } from '../../store/preferencesStore';
@@ -34,17 +35,14 @@ export function ReachPills(): ReactElement {
     );
   }
   return (
-    <PillRow role="radiogroup" aria-label={t('reach.label')}>
-      {REACH_OPTIONS_KM.map((reachKm) => (
-        <Pill
-          key={String(reachKm)}
-          variant="sort"
-          role="radio"
-          label={reachKm === null ? t('reach.city') : t('reach.distance', { distanceKm: reachKm })}
-          isSelected={reachKm === selectedReachKm}
-          onPress={() => updatePreferences({ reachKm })}
-        />
-      ))}
-    </PillRow>
+    <RadioPills
+      label={t('reach.label')}
+      options={REACH_OPTIONS_KM}
+      selectedOption={selectedReachKm}
+      getOptionLabel={(distanceKm) =>
+        distanceKm === null ? t('reach.city') : t('reach.distance', { distanceKm })
+      }
+      onSelect={(reachKm) => updatePreferences({ reachKm })}
+    />
   );
 }

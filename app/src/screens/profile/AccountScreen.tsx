@@ -33,7 +33,7 @@ export function AccountScreen(): ReactElement {
     setOpenModal(null);
   }
 
-  // A 401 opens the sign-in screen, which an open modal would cover.
+  // A 401 unmounts the name sheet before it can close itself, and a busy dialog ignores closing.
   useEffect(() => navigation.addListener('blur', () => setOpenModal(null)), [navigation]);
 
   return (

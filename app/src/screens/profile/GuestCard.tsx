@@ -7,6 +7,7 @@ import { Card } from '../../components/common/Card';
 import { IconDisc } from '../../components/common/IconDisc';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { Row } from '../../components/layout/Row';
 import { useSessionStore } from '../../store/sessionStore';
 
@@ -18,7 +19,9 @@ export function GuestCard(): ReactElement {
   return (
     <Card>
       <Row gap="md">
-        <IconDisc icon="person-outline" tone={expiredAccount ? 'warning' : 'brand'} />
+        <Decoration>
+          <IconDisc icon="person-outline" tone={expiredAccount ? 'warning' : 'brand'} />
+        </Decoration>
         <Column fills>
           <Text variant="section">{t(expiredAccount ? 'expiredTitle' : 'title')}</Text>
         </Column>

@@ -7,6 +7,7 @@ import { Card } from '../../components/common/Card';
 import { Icon } from '../../components/common/Icon';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { Row } from '../../components/layout/Row';
 import { MAX_BAR_FONT_SCALE, palette, radii } from '../../theme';
 
@@ -23,15 +24,17 @@ export function IdentityCard({ account: { name, phone }, onEditName }: Props): R
   return (
     <Card onPress={onEditName}>
       <Row gap="md">
-        <View aria-hidden style={styles.avatar}>
-          {name ? (
-            <Text variant="title" color="textInverse" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {Array.from(name)[0].toUpperCase()}
-            </Text>
-          ) : (
-            <Icon name="person" size={26} color="textInverse" />
-          )}
-        </View>
+        <Decoration>
+          <View aria-hidden style={styles.avatar}>
+            {name ? (
+              <Text variant="title" color="textInverse" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+                {Array.from(name)[0].toUpperCase()}
+              </Text>
+            ) : (
+              <Icon name="person" size={26} color="textInverse" />
+            )}
+          </View>
+        </Decoration>
         <Column fills>
           <Text variant="section">{name ?? formattedPhone}</Text>
           {name !== null && <Text color="textSecondary">{formattedPhone}</Text>}

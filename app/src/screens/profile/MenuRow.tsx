@@ -5,6 +5,7 @@ import { IconDisc } from '../../components/common/IconDisc';
 import { Text } from '../../components/common/Text';
 import { Touchable } from '../../components/common/Touchable';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { spacing, type Tone } from '../../theme';
 
 interface Props {
@@ -26,7 +27,9 @@ export function MenuRow({
 }: Props): ReactElement {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <IconDisc icon={icon} size={38} tone={tone} />
+      <Decoration>
+        <IconDisc icon={icon} size={38} tone={tone} />
+      </Decoration>
       <Column fills>
         <Text variant="cardTitle" weight="medium" color={tone === 'danger' ? 'danger' : 'text'}>
           {title}

@@ -6,6 +6,7 @@ import { Icon } from '../../components/common/Icon';
 import { Tag } from '../../components/common/Tag';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { Row } from '../../components/layout/Row';
 import { palette } from '../../theme';
 
@@ -30,7 +31,9 @@ export function OptionCard({ title, caption, isSelected, onPress }: Props): Reac
           )}
           {isSelected && <Tag tone="analogue" icon="checkmark-circle" label={t('selected')} />}
         </Column>
-        <Icon name="chevron-forward" color="textSecondary" />
+        <Decoration>
+          <Icon name="chevron-forward" color="textSecondary" />
+        </Decoration>
       </Row>
     </Card>
   );

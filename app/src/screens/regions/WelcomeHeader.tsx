@@ -4,6 +4,7 @@ import { Image, StyleSheet } from 'react-native';
 import flowerImage from '../../../assets/flower.png';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { GradientHeader } from '../../components/layout/GradientHeader';
 import { Row } from '../../components/layout/Row';
 import { MAX_BAR_FONT_SCALE, spacing } from '../../theme';
@@ -13,7 +14,9 @@ export function WelcomeHeader(): ReactElement {
   return (
     <GradientHeader>
       <Row gap="md">
-        <Image aria-hidden source={flowerImage} style={styles.flower} />
+        <Decoration>
+          <Image aria-hidden source={flowerImage} style={styles.flower} />
+        </Decoration>
         <Column fills gap="xs">
           <Text
             role="heading"

@@ -4,6 +4,7 @@ import { Card } from '../../components/common/Card';
 import { IconDisc } from '../../components/common/IconDisc';
 import { Text } from '../../components/common/Text';
 import { Column } from '../../components/layout/Column';
+import { Decoration } from '../../components/layout/Decoration';
 import { Row } from '../../components/layout/Row';
 
 const STEPS = [
@@ -16,13 +17,15 @@ export function SearchGuide(): ReactElement {
   const { t } = useTranslation('search');
   return (
     <Card>
-      <Text role="heading" variant="section">
+      <Text role="heading" variant="header">
         {t('guide.title')}
       </Text>
       <Column gap="lg">
         {STEPS.map(({ name, icon, tone }) => (
           <Row key={name} gap="md" align="flex-start">
-            <IconDisc icon={icon} tone={tone} />
+            <Decoration>
+              <IconDisc icon={icon} tone={tone} />
+            </Decoration>
             <Column fills>
               <Text variant="cardTitle">{t(`guide.${name}.title`)}</Text>
               <Text color="textSecondary">{t(`guide.${name}.description`)}</Text>

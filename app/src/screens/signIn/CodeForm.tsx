@@ -6,6 +6,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
+import { ErrorText } from '../../components/forms/ErrorText';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useServices } from '../../services/servicesContext';
 import { startSession } from '../../store/sessionStore';
@@ -60,11 +61,7 @@ export function CodeForm({
         {t('code.explanation', { phone: formatPhone({ number: phone, extension: null }) })}
       </Text>
       <CodeInput label={t('code.label')} code={code} onChange={changeCode} />
-      {signIn.isError && (
-        <Text role="alert" color="danger">
-          {getErrorMessage(signIn.error)}
-        </Text>
-      )}
+      {signIn.isError && <ErrorText message={getErrorMessage(signIn.error)} />}
       <Button
         label={t('code.submit')}
         isDisabled={code.length < SIGN_IN_CODE_LENGTH}

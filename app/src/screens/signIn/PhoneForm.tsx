@@ -7,6 +7,7 @@ import { Button } from '../../components/common/Button';
 import { Text } from '../../components/common/Text';
 import { Checkbox } from '../../components/controls/Checkbox';
 import { TextField } from '../../components/controls/TextField';
+import { ErrorText } from '../../components/forms/ErrorText';
 
 interface Props {
   initialPhone: string;
@@ -46,11 +47,7 @@ export function PhoneForm({ initialPhone, isBusy, onSubmit }: Props): ReactEleme
         errorMessage={errors.phone?.[0]}
       />
       <Checkbox label={t('phone.consent')} isChecked={consent} onChange={setConsent} />
-      {errors.consent && (
-        <Text role="alert" color="danger">
-          {errors.consent[0]}
-        </Text>
-      )}
+      {errors.consent && <ErrorText message={errors.consent[0]} />}
       <Button label={t('phone.submit')} isBusy={isBusy} onPress={submitForm} />
       <Button
         variant="plain"

@@ -4,13 +4,14 @@ import { isPriceStale } from '@medunitsa/domain/offers/staleness';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/common/Icon';
-import { Text } from '../../components/common/Text';
-import { Touchable } from '../../components/common/Touchable';
-import { Row } from '../../components/layout/Row';
 import { useNow } from '../../hooks/useNow';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { Row } from '../layout/Row';
+import { useTextColumnStyle } from '../layout/useTextColumnStyle';
 import { formatMakerStock } from './formatMakerStock';
-import { useTextColumnStyle } from './useTextColumnStyle';
+import { MakerStock } from './MakerStock';
 
 interface Props {
   row: OfferRow;
@@ -24,7 +25,6 @@ export function OfferStock({ row, pack, isExpanded, onToggle }: Props): ReactEle
   const { t } = useTranslation('offers');
   const style = [useTextColumnStyle(120), styles.container];
   const staleWarning = isPriceStale(row.offer.updatedAt, useNow()) ? t('row.stale') : null;
-  const stock = formatMakerStock(pack, row.offer);
   const stockLines = (
     <>
       {staleWarning !== null && (
@@ -32,12 +32,13 @@ export function OfferStock({ row, pack, isExpanded, onToggle }: Props): ReactEle
           {staleWarning}
         </Text>
       )}
-      <Text variant="caption">{stock}</Text>
+      <MakerStock pack={pack} offer={row.offer} />
     </>
   );
   if (row.otherOffers.length === 0) return <View style={style}>{stockLines}</View>;
 
   const { name, address } = row.pharmacy;
+  const stock = formatMakerStock(pack, row.offer);
   const otherOffers = t('row.otherOffers', { count: row.otherOffers.length });
   return (
     <Touchable

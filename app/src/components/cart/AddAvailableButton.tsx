@@ -2,12 +2,12 @@ import { findLine, type OfferSelection } from '@medunitsa/domain/cart/cart';
 import type { Pharmacy } from '@medunitsa/domain/contract/pharmacies';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatTradeNames } from '../../components/cart/lineText';
-import { Button } from '../../components/common/Button';
-import { Text } from '../../components/common/Text';
 import { useOpenCart } from '../../hooks/useOpenCart';
 import { playTapFeedback } from '../../services/haptics';
 import { ensureCartLines, useCartStore } from '../../store/cartStore';
+import { Button } from '../common/Button';
+import { Text } from '../common/Text';
+import { formatTradeNames } from './lineText';
 
 interface Props {
   pharmacy: Pharmacy;

@@ -3,13 +3,12 @@ import type { Offer } from '@medunitsa/domain/contract/offers';
 import type { Pharmacy } from '@medunitsa/domain/contract/pharmacies';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { AddToCartControl } from '../../components/cart/AddToCartControl';
-import { Text } from '../../components/common/Text';
-import { Row } from '../../components/layout/Row';
 import { palette, spacing } from '../../theme';
+import { AddToCartControl } from '../cart/AddToCartControl';
+import { Text } from '../common/Text';
+import { Row } from '../layout/Row';
 import { formatMakerStock } from './formatMakerStock';
 import { OfferPrice } from './OfferPrice';
-import { useTextColumnStyle } from './useTextColumnStyle';
 
 interface Props {
   pharmacy: Pharmacy;
@@ -18,10 +17,9 @@ interface Props {
 }
 
 export function OtherOfferLine({ pharmacy, pack, offer }: Props): ReactElement {
-  const makerStyle = useTextColumnStyle(100);
   return (
     <Row testID="other-offer" wraps justify="flex-end" style={styles.line}>
-      <Text variant="caption" style={makerStyle}>
+      <Text variant="caption" style={styles.maker}>
         {formatMakerStock(pack, offer)}
       </Text>
       <Row wraps justify="flex-end" style={styles.purchase}>
@@ -39,5 +37,6 @@ const styles = StyleSheet.create({
     borderLeftWidth: 2,
     borderColor: palette.brandBorder,
   },
+  maker: { flexGrow: 1, maxWidth: '100%' },
   purchase: { maxWidth: '100%' },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../components/common/Button';
-import { StatusMessage } from '../../components/feedback/StatusMessage';
 import { palette } from '../../theme';
+import { Button } from '../common/Button';
+import { StatusMessage } from './StatusMessage';
 
 export function CrashScreen({ onContinue }: { onContinue: () => void }): ReactElement {
   const { t } = useTranslation();

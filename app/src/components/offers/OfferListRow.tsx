@@ -3,14 +3,15 @@ import type { OfferRow } from '@medunitsa/domain/offers/offerRows';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Tag } from '../../components/common/Tag';
-import { PharmacyHeading } from '../../components/pharmacies/PharmacyHeading';
 import { palette, spacing } from '../../theme';
+import { Tag } from '../common/Tag';
+import { Column } from '../layout/Column';
+import { useTextColumnStyle } from '../layout/useTextColumnStyle';
+import { PharmacyHeading } from '../pharmacies/PharmacyHeading';
 import { OfferActions } from './OfferActions';
-import { OfferStock } from './OfferStock';
 import { OfferPrice } from './OfferPrice';
+import { OfferStock } from './OfferStock';
 import { OtherOfferLine } from './OtherOfferLine';
-import { useTextColumnStyle } from './useTextColumnStyle';
 
 interface Props {
   row: OfferRow;
@@ -36,7 +37,7 @@ export const OfferListRow = memo(function OfferListRow({
 }: Props): ReactElement {
   const { t } = useTranslation('offers');
   const { pharmacy, offer } = row;
-  const pharmacyStyle = useTextColumnStyle(160);
+  const pharmacyStyle = useTextColumnStyle(140);
   return (
     <View testID="offer-row" style={styles.row}>
       <View style={styles.line}>
@@ -44,16 +45,10 @@ export const OfferListRow = memo(function OfferListRow({
           <PharmacyHeading pharmacy={pharmacy} distanceLabel={distanceLabel} />
         </View>
         <View style={styles.price}>
-          {isCheapest && (
-            <View style={styles.tag}>
-              <Tag tone="success" label={t('row.cheapest')} />
-            </View>
-          )}
-          {isNearest && (
-            <View style={styles.tag}>
-              <Tag tone="info" label={t('row.nearest')} />
-            </View>
-          )}
+          <Column gap="xs">
+            {isCheapest && <Tag tone="success" label={t('row.cheapest')} style={styles.tag} />}
+            {isNearest && <Tag tone="info" label={t('row.nearest')} style={styles.tag} />}
+          </Column>
           <OfferPrice price={offer.price} pack={pack} />
         </View>
       </View>
@@ -94,5 +89,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   price: { alignItems: 'flex-end', paddingBottom: 2 },
-  tag: { paddingTop: 2 },
+  tag: { alignSelf: 'flex-end' },
 });

@@ -4,8 +4,9 @@ import { CallButton } from '../call/CallButton';
 import type { CallSubject } from '../call/callSubject';
 import { Column } from '../layout/Column';
 import { Row } from '../layout/Row';
-import { PharmacyHeading } from '../pharmacies/PharmacyHeading';
-import { usePharmacyDistanceLabel } from '../pharmacies/usePharmacyDistanceLabel';
+import { useIsNarrowLayout } from '../layout/useIsNarrowLayout';
+import { PharmacyHeading } from './PharmacyHeading';
+import { usePharmacyDistanceLabel } from './usePharmacyDistanceLabel';
 
 interface Props {
   /** May be in another city than the current one. */
@@ -15,11 +16,20 @@ interface Props {
 
 export function PharmacyContact({ pharmacy, callSubject }: Props): ReactElement {
   const distanceLabel = usePharmacyDistanceLabel(pharmacy);
+  const isNarrow = useIsNarrowLayout();
+  const heading = <PharmacyHeading pharmacy={pharmacy} distanceLabel={distanceLabel} />;
+
+  if (isNarrow) {
+    return (
+      <Column gap="sm">
+        {heading}
+        <CallButton variant="button" pharmacy={pharmacy} subject={callSubject} />
+      </Column>
+    );
+  }
   return (
     <Row>
-      <Column fills>
-        <PharmacyHeading pharmacy={pharmacy} distanceLabel={distanceLabel} />
-      </Column>
+      <Column fills>{heading}</Column>
       <CallButton pharmacy={pharmacy} subject={callSubject} />
     </Row>
   );

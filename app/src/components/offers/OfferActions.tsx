@@ -3,10 +3,10 @@ import type { OfferRow } from '@medunitsa/domain/offers/offerRows';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { CallButton } from '../../components/call/CallButton';
-import { AddToCartControl } from '../../components/cart/AddToCartControl';
-import { Text } from '../../components/common/Text';
-import { Row } from '../../components/layout/Row';
+import { CallButton } from '../call/CallButton';
+import { AddToCartControl } from '../cart/AddToCartControl';
+import { Text } from '../common/Text';
+import { Row } from '../layout/Row';
 
 interface Props {
   row: OfferRow;
