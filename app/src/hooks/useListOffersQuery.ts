@@ -49,5 +49,5 @@ export function fetchListOffers(
 
 /** Call when the city changes: without its city's directory, a reply reads as "sold out". */
 export function removeInactiveListOffers(): void {
-  queryClient.removeQueries({ queryKey: ['list-offers'], type: 'inactive' });
+  queryClient.removeQueries({ queryKey: ['list-offers'], type: 'inactive', fetchStatus: 'idle' });
 }
