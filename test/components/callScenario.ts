@@ -1,15 +1,10 @@
 import { createMemoryServer } from '@medunitsa/dev/backend/memoryServer';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createTestDevice } from './testDevice';
+import { createTestDevice, launchOffers } from './testDevice';
 
 /** 02:00 on a Thursday in Novosibirsk. */
 export const NIGHT = new Date('2027-01-07T02:00+07:00');
 
-/** Presses a button that may dial, and flushes the updates that follow the dialer's reply. */
-export async function pressCallButton(name, container = screen) {
-  const button = await container.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
+export { pressButton as pressCallButton } from './cartScenario';
 
 /** A pharmacy for each of `pharmacyFields`, with ibuprofen at 100, 110, 120... roubles. */
 export async function createCallScenario(pharmacyFields, deviceOptions = {}) {
@@ -26,10 +21,7 @@ export async function createCallScenario(pharmacyFields, deviceOptions = {}) {
     medicine,
     pharmacies,
     openDialer: device.services.dialer.openDialer,
-    async launchOffers() {
-      await device.launchApp(`/medicines/${medicine.id}/offers`);
-      await screen.findAllByTestId('offer-row');
-    },
+    launchOffers: () => launchOffers(device, medicine),
     launchPharmacy: () => device.launchApp(`/pharmacies/${pharmacies[0].id}`),
   };
 }

@@ -7,8 +7,10 @@ import uuid from 'react-native-uuid';
 import { ensureCartLines } from '../../app/src/store/cartStore';
 import { createTestDevice, SHOPPER_PHONE } from './testDevice';
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+/** Waits until the button is enabled, presses it, and flushes the updates that follow at once. */
+export async function pressButton(name, container = screen) {
+  const button = await container.findByRole('button', { name, disabled: false });
+  await act(async () => fireEvent.press(button));
 }
 
 /** Fills in the open sign-in screen. */

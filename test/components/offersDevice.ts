@@ -2,7 +2,7 @@ import { createMemoryServer } from '@medunitsa/dev/backend/memoryServer';
 import { createDailyHours } from '@medunitsa/dev/backend/memoryFixtures';
 import { screen, within } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import { createTestDevice } from './testDevice';
+import { createTestDevice, launchOffers } from './testDevice';
 
 export const NORTH_POSITION = { lat: 55.1, lon: 82.92 };
 
@@ -26,10 +26,7 @@ export async function createOffersDevice({ medicineFields = {}, ...deviceOptions
     medicine,
     pharmacies,
     addMedicine,
-    async launchOffers() {
-      await device.launchApp(`/medicines/${medicine.id}/offers`);
-      await screen.findAllByTestId('offer-row');
-    },
+    launchOffers: () => launchOffers(device, medicine),
   };
 }
 

@@ -71,3 +71,8 @@ export async function createTestDevice({
     },
   };
 }
+
+export async function launchOffers(device, medicine) {
+  await device.launchApp(`/medicines/${medicine.id}/offers`);
+  await screen.findAllByTestId('offer-row');
+}

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { createCallScenario, pressCallButton } from '../../../test/components/callScenario';
+import { createCallScenario } from '../../../test/components/callScenario';
+import { pressButton } from '../../../test/components/cartScenario';
 import { systemDialer } from './systemDialer';
 
 // expo-linking runs unmocked, on top of the preset's mock of React Native's `Linking`.
@@ -16,7 +17,7 @@ async function callNumber(number = '+73832239865', extension = null) {
   const phones = [{ number, extension, kind: 'branch', label: null }];
   const { launchPharmacy } = await createCallScenario([{ phones }], { dialer: systemDialer });
   await launchPharmacy();
-  await pressCallButton(/^Позвонить:/);
+  await pressButton(/^Позвонить:/);
 }
 
 test.each([
