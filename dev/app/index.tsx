@@ -1,3 +1,4 @@
+import './coveredScreens.css';
 import './phoneColumn.css';
 import { App } from '@medunitsa/app/App';
 import { createLeafletMapView } from '@medunitsa/app/components/maps/createLeafletMapView';
@@ -11,6 +12,7 @@ import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { browserLinking } from './browserLinking';
 import { browserTokenStore } from './browserTokenStore';
+import { cancelClicksAfterDrags } from './cancelClicksAfterDrags';
 import { consoleCrashReporter } from './consoleCrashReporter';
 import { getDevServerUrl } from './devServerUrl';
 import { SmsOverlay } from './SmsOverlay';
@@ -19,6 +21,8 @@ import { snackbarDialer } from './snackbarDialer';
 disableReachabilityChecks();
 
 const isBrowser = Platform.OS === 'web';
+if (isBrowser) cancelClicksAfterDrags();
+
 const baseUrl = getDevServerUrl();
 const tokenStore = isBrowser ? browserTokenStore : secureTokenStore;
 

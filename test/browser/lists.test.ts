@@ -66,6 +66,19 @@ test('a list is deleted with a swipe', async ({ page }) => {
   await expect(page.getByText('Списков пока нет')).toBeVisible();
 });
 
+test('a swipe with a mouse does not open the list', async ({ page }) => {
+  await page.getByRole('button', { name: 'Назад' }).click();
+  const { x, y } = await page.getByTestId('list-card').boundingBox();
+
+  await page.mouse.move(x + 250, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 50, y + 20, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('heading', { name: 'Удалить список?' })).toBeVisible();
+  await expect(page).toHaveURL('/lists');
+});
+
 test('the list screens have no serious accessibility findings', async ({ page }) => {
   await addListMedicines(page, ['Нурофен', 'Лозартан']);
   await expect(page.getByRole('button', { name: 'Найти список' })).toBeVisible();

@@ -83,6 +83,19 @@ test('a success, a 409 and a dropped reply end in exactly three orders', async (
   expect(await findHeldMismatches(server)).toEqual([]);
 });
 
+test('reserving without a name brings its field into view', async ({ page, server }) => {
+  const { ibuprofen, pharmacies } = await createStockedCity(server);
+  for (const pharmacy of pharmacies) await addToCart(page, ibuprofen, pharmacy);
+  await openCart(page);
+  const nameField = page.getByRole('textbox', { name: 'Имя' });
+  await expect(nameField).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Забронировать' }).click();
+
+  await expect(nameField).toBeInViewport({ ratio: 1 });
+  await expect(nameField).toBeFocused();
+});
+
 test('a swipe removes a cart line', async ({ page, server }) => {
   const { ibuprofen, pharmacies } = await createStockedCity(server);
   await addToCart(page, ibuprofen, pharmacies[0]);

@@ -1,6 +1,7 @@
 import { createMedicine, createPharmacy, setStock } from '../support/serverFixtures';
 import { expectAccessiblePage } from './support/accessibility';
 import { expect, test } from './support/fixtures';
+import { emulateSafeAreas } from './support/layout';
 import { openOffersThroughSearch, readOfferRows } from './support/offerSteps';
 import { grantLocation, launchInCity } from './support/shopperSteps';
 
@@ -28,13 +29,14 @@ test.beforeEach(async ({ page, server }) => {
       { medicine: largePack, quantity: 3, priceRoubles: 500 },
     ]);
   }
+  await emulateSafeAreas(page);
   await grantLocation(page, { lat: 55.021, lon: 82.92 });
   await launchInCity(page);
   await openOffersThroughSearch(page, 'аторвастатин');
   await page.getByRole('button', { name: /^Дешевле:/ }).waitFor();
 });
 
-test('four whole rows fit above the cart at 390×844', async ({ page }) => {
+test('four whole rows fit above the cart at 390×844 with safe areas', async ({ page }) => {
   await page
     .getByRole('button', { name: /^В корзину/ })
     .first()
@@ -54,6 +56,13 @@ test('a change of sort returns the list to the top', async ({ page }) => {
   await page.getByRole('radio', { name: 'По расстоянию' }).click();
 
   await expect(list).toHaveJSProperty('scrollTop', 0);
+});
+
+test('the list keeps its layout while another screen covers it', async ({ page }) => {
+  await page.getByRole('button', { name: 'Аналоги' }).click();
+
+  await expect(page.getByTestId('offer-list')).toBeHidden();
+  await expect(page.getByTestId('offer-row').first()).not.toHaveJSProperty('offsetHeight', 0);
 });
 
 test('Offers and its maker sheet have no serious accessibility findings', async ({ page }) => {
