@@ -69,3 +69,16 @@ test('list search with an unknown medicine is a 404', async () => {
   const { status } = await searchList('tomsk', [{ medicineId: 'unknown', qty: 1 }]);
   expect(status).toBe(404);
 });
+
+test.each([
+  'suggestions?q=пре',
+  'medicines/ID/packs',
+  'medicines/ID/offers',
+  'medicines/ID/analogues',
+  'medicines/ID/cheaper-equivalent',
+])('%s forbids caching', async (route) => {
+  const medicine = await createMedicine(server);
+  const path = `/v1/cities/novosibirsk/${route.replace('ID', medicine.id)}`;
+  const { status, headers } = await server.sendRequest('GET', path);
+  expect([status, headers.get('Cache-Control')]).toEqual([200, 'no-store']);
+});
