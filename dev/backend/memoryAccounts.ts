@@ -82,7 +82,7 @@ export function verifyCode(state: MemoryState, { challengeId, code }: TokenReque
   return startSession(state, challenge.phone);
 }
 
-export function authenticate(state: MemoryState, token: string): AccountRecord {
+export function authenticateToken(state: MemoryState, token: string): AccountRecord {
   const record = state.accounts.find(({ tokens }) => tokens.has(token));
   if (!record) throw createUnauthorizedError();
   return record;

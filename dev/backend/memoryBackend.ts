@@ -13,7 +13,7 @@ import { suggestionsQuerySchema } from '@medunitsa/domain/contract/suggestions';
 import { syncDocumentSchema } from '@medunitsa/domain/contract/sync';
 import { mergeSyncDocuments } from '@medunitsa/domain/sync/mergeSyncDocuments';
 import type { z } from 'zod';
-import { authenticate, createChallenge, deleteAccount, verifyCode } from './memoryAccounts';
+import { authenticateToken, createChallenge, deleteAccount, verifyCode } from './memoryAccounts';
 import { readCityCatalogue } from './memoryCatalogue';
 import {
   cancelOrder,
@@ -39,7 +39,7 @@ function copyReply<Reply>(reply: Reply): Reply {
 }
 
 export function createMemoryBackend(state: MemoryState, tokenStore: TokenStore): Backend {
-  async function respond<Reply>(handleRequest: () => Reply): Promise<Reply> {
+  async function answerRequest<Reply>(handleRequest: () => Reply): Promise<Reply> {
     if (!state.isReachable) throw new ConnectionError('unreachable');
     expireOrders(state);
     return copyReply(handleRequest());
@@ -49,43 +49,43 @@ export function createMemoryBackend(state: MemoryState, tokenStore: TokenStore):
     handleRequest: (owner: AccountRecord, token: string) => Reply,
   ): Promise<Reply> {
     const token = (await tokenStore.getToken()) ?? '';
-    return respond(() => handleRequest(authenticate(state, token), token));
+    return answerRequest(() => handleRequest(authenticateToken(state, token), token));
   }
 
   return {
-    checkHealth: () => respond(() => undefined),
-    getRegions: () => respond(() => MEMORY_REGIONS),
-    getPharmacyDirectory: (cityId) => respond(() => getPharmacyDirectory(state, cityId)),
-    getPharmacy: (pharmacyId) => respond(() => getPharmacyDetails(state, pharmacyId)),
+    checkHealth: () => answerRequest(() => undefined),
+    getRegions: () => answerRequest(() => MEMORY_REGIONS),
+    getPharmacyDirectory: (cityId) => answerRequest(() => getPharmacyDirectory(state, cityId)),
+    getPharmacy: (pharmacyId) => answerRequest(() => getPharmacyDetails(state, pharmacyId)),
 
     getSuggestions: (cityId, query) =>
-      respond(() => {
+      answerRequest(() => {
         const request = parseRequest(suggestionsQuerySchema, { q: query });
         return readCityCatalogue(state, cityId).getSuggestions(request.q);
       }),
     getPacks: (cityId, medicineId) =>
-      respond(() => readCityCatalogue(state, cityId).getPacks(medicineId)),
+      answerRequest(() => readCityCatalogue(state, cityId).getPacks(medicineId)),
     getOffers: (cityId, medicineId) =>
-      respond(() => readCityCatalogue(state, cityId).getOffers(medicineId)),
+      answerRequest(() => readCityCatalogue(state, cityId).getOffers(medicineId)),
     getAnalogues: (cityId, medicineId) =>
-      respond(() => readCityCatalogue(state, cityId).getAnalogues(medicineId)),
+      answerRequest(() => readCityCatalogue(state, cityId).getAnalogues(medicineId)),
     getCheaperEquivalent: (cityId, medicineId) =>
-      respond(() => readCityCatalogue(state, cityId).getCheaperEquivalent(medicineId)),
+      answerRequest(() => readCityCatalogue(state, cityId).getCheaperEquivalent(medicineId)),
     getLowestPrices: (cityId, medicineIds) =>
-      respond(() => {
+      answerRequest(() => {
         const request = parseRequest(lowestPricesRequestSchema, { medicineIds });
         return readCityCatalogue(state, cityId).getLowestPrices(request.medicineIds);
       }),
     searchList: (cityId, items) =>
-      respond(() => {
+      answerRequest(() => {
         const request = parseRequest(listSearchRequestSchema, { items });
         return readCityCatalogue(state, cityId).searchList(request.items);
       }),
 
     requestSignInCode: (request) =>
-      respond(() => createChallenge(state, parseRequest(codeRequestSchema, request).phone)),
+      answerRequest(() => createChallenge(state, parseRequest(codeRequestSchema, request).phone)),
     createSession: (request) =>
-      respond(() => verifyCode(state, parseRequest(tokenRequestSchema, request))),
+      answerRequest(() => verifyCode(state, parseRequest(tokenRequestSchema, request))),
     deleteSession: () =>
       respondToAccount((owner, token) => {
         owner.tokens.delete(token);

@@ -13,8 +13,10 @@ import type { Offer, PackOffers } from '@medunitsa/domain/contract/offers';
 import type { Pharmacy } from '@medunitsa/domain/contract/pharmacies';
 import type { Suggestion } from '@medunitsa/domain/contract/suggestions';
 import { isOpenAt } from '@medunitsa/domain/hours/openState';
-import { findSuggestions } from '@medunitsa/domain/search/findSuggestions';
+import { containsMedicine } from '@medunitsa/domain/offers/makers';
 import { createSearchIndex } from '@medunitsa/domain/search/searchIndex';
+import { searchProducts } from '@medunitsa/domain/search/searchProducts';
+import { createStockLookup } from '@medunitsa/domain/search/stockLookup';
 import { getPharmacyRecord } from './memoryPharmacies';
 import type { MemoryState } from './memoryState';
 import { listCityOffers } from './memoryStock';
@@ -44,9 +46,7 @@ export function readCityCatalogue(state: MemoryState, cityId: string): CityCatal
   const packIndex = indexPacks(state);
 
   function listOffers(pack: Pack): Offer[] {
-    return cityOffers.filter((offer) =>
-      pack.makers.some((maker) => maker.medicineId === offer.medicineId),
-    );
+    return cityOffers.filter((offer) => containsMedicine(pack, offer.medicineId));
   }
 
   function listPharmacies(pack: Pack): Pharmacy[] {
@@ -67,7 +67,8 @@ export function readCityCatalogue(state: MemoryState, cityId: string): CityCatal
     getSuggestions(query) {
       const packGroups = groupItems(listPacks(state), ({ tradeName }) => tradeName);
       const searchIndex = createSearchIndex([...packGroups.values()]);
-      return findSuggestions(searchIndex, query, (pack) => listOffers(pack).length > 0);
+      const stock = createStockLookup(searchIndex, (pack) => listOffers(pack).length > 0);
+      return searchProducts(searchIndex, query, stock);
     },
     getPacks: (medicineId) =>
       packIndex

@@ -2,8 +2,9 @@ import { buildPacks } from '@medunitsa/domain/catalogue/buildPacks';
 import type { CatalogueRow } from '@medunitsa/domain/catalogue/catalogueRow';
 import { groupItems } from '@medunitsa/domain/catalogue/collections';
 import type { Suggestion } from '@medunitsa/domain/contract/suggestions';
-import { findSuggestions } from '@medunitsa/domain/search/findSuggestions';
 import { createSearchIndex } from '@medunitsa/domain/search/searchIndex';
+import { searchProducts } from '@medunitsa/domain/search/searchProducts';
+import { createStockLookup } from '@medunitsa/domain/search/stockLookup';
 
 type SearchRow = Partial<CatalogueRow> & { tradeName: string; isInStock?: boolean };
 
@@ -27,9 +28,9 @@ export function createTestSearch(rows: SearchRow[]): (queryText: string) => Sugg
   const products = [...groupItems(packs, ({ productKey }) => productKey).values()];
   const index = createSearchIndex(products.map((group) => group.map(({ pack }) => pack)));
   return (queryText) =>
-    findSuggestions(
+    searchProducts(
       index,
       queryText,
-      (pack) => rows[Number(pack.medicineId) - 1].isInStock ?? false,
+      createStockLookup(index, (pack) => rows[Number(pack.medicineId) - 1].isInStock ?? false),
     );
 }

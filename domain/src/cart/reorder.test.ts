@@ -19,7 +19,10 @@ const ORDER = {
 };
 
 /** Medicines 1 and 2 cost 120 roubles in each of `stockedPharmacyIds`. */
-function reorder(mode, { stockedPharmacyIds = ['original', 'near', 'far'], nearFields = {} } = {}) {
+function buildTestReorder(
+  mode,
+  { stockedPharmacyIds = ['original', 'near', 'far'], nearFields = {} } = {},
+) {
   const offers = stockedPharmacyIds.map((pharmacyId) => ({ pharmacyId, price: 12_000 }));
   const cityOffers = {
     cityId: 'novosibirsk',
@@ -35,19 +38,19 @@ function reorder(mode, { stockedPharmacyIds = ['original', 'near', 'far'], nearF
 }
 
 test("repeats an order at today's prices", () => {
-  expect(reorder('same-pharmacy').cart.groups).toMatchObject([
+  expect(buildTestReorder('same-pharmacy').cart.groups).toMatchObject([
     { pharmacy: { id: 'original' }, lines: [{ price: 12_000 }, { price: 12_000 }] },
   ]);
 });
 
 test('keeps the sold-out lines of a repeated order', () => {
-  const { cart } = reorder('same-pharmacy', { stockedPharmacyIds: [] });
+  const { cart } = buildTestReorder('same-pharmacy', { stockedPharmacyIds: [] });
 
   expect(cart.groups[0].lines).toMatchObject([{ available: 0 }, { available: 0 }]);
 });
 
 test('moves only the missing line, to the nearest other pharmacy', () => {
-  expect(describeCart(reorder('missing-elsewhere').cart)).toEqual([
+  expect(describeCart(buildTestReorder('missing-elsewhere').cart)).toEqual([
     'near: 2 × 1',
     'original: 1 × 1',
   ]);
@@ -57,14 +60,14 @@ test.each([
   ['is closed', { hours: buildWeeklyHours(null) }],
   ['takes no orders', { acceptsOrders: false }],
 ])('skips a nearer pharmacy that %s', (_description, nearFields) => {
-  expect(describeCart(reorder('all-elsewhere', { nearFields }).cart)).toEqual([
+  expect(describeCart(buildTestReorder('all-elsewhere', { nearFields }).cart)).toEqual([
     'far: 1 × 1',
     'far: 2 × 1',
   ]);
 });
 
 test('reports a line that no other pharmacy has and keeps it in the cart', () => {
-  const { cart, notFoundLines } = reorder('missing-elsewhere', {
+  const { cart, notFoundLines } = buildTestReorder('missing-elsewhere', {
     stockedPharmacyIds: ['original'],
   });
 

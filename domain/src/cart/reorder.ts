@@ -58,26 +58,29 @@ export function planReorder(options: ReorderOptions): ReorderPlan {
   const { order, mode, cityOffers } = options;
   const pharmacy = getCurrentPharmacy(cityOffers, order.pharmacy);
   const keptLines: CartLine[] = [];
-  let soughtLines: CartLine[] = [];
+  let unassignedLines: CartLine[] = [];
   for (const line of order.items) {
-    const isSought = mode === 'all-elsewhere' || (mode === 'missing-elsewhere' && line.isMissing);
-    (isSought ? soughtLines : keptLines).push(buildRepeatedLine(line, pharmacy.id, cityOffers));
+    const needsOtherPharmacy =
+      mode === 'all-elsewhere' || (mode === 'missing-elsewhere' && line.isMissing);
+    (needsOtherPharmacy ? unassignedLines : keptLines).push(
+      buildRepeatedLine(line, pharmacy.id, cityOffers),
+    );
   }
 
   const groups: ReorderPlan['groups'] = [];
-  while (soughtLines.length > 0) {
-    const items = buildPlanItems(soughtLines, cityOffers.items);
+  while (unassignedLines.length > 0) {
+    const items = buildPlanItems(unassignedLines, cityOffers.items);
     const row = findSubstituteRow(items, pharmacy, options);
     if (!row) break;
     const { covered } = getListCoverage(items, row);
     const lines = covered.map(({ item, offer }) => buildCartLine({ ...item, offer }));
     groups.push({ pharmacy: row.pharmacy, lines });
-    soughtLines = soughtLines.filter(
+    unassignedLines = unassignedLines.filter(
       (line) => !covered.some(({ item }) => isLineOfPack(line, item.pack)),
     );
   }
-  groups.push({ pharmacy, lines: [...soughtLines, ...keptLines] });
-  return { groups, notFoundLines: soughtLines };
+  groups.push({ pharmacy, lines: [...unassignedLines, ...keptLines] });
+  return { groups, notFoundLines: unassignedLines };
 }
 
 export function applyReorder(cart: Cart, plan: ReorderPlan): Cart {

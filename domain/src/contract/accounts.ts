@@ -9,7 +9,7 @@ function normalisePhone(text: string): string {
   return text.replace(/[\s().\u2010-\u2015-]/g, '').replace(/^[78]?(\d{10})$/, '+7$1');
 }
 
-export const mobilePhoneSchema = z
+const mobilePhoneSchema = z
   .string()
   .overwrite(normalisePhone)
   .regex(/^\+79\d{9}$/, 'Введите российский мобильный номер: +7 9XX XXX-XX-XX');

@@ -39,7 +39,7 @@ export const pricedPackSchema = packSchema.extend({
 });
 export type PricedPack = z.infer<typeof pricedPackSchema>;
 
-export const productPackSchema = pricedPackSchema.extend({ openPharmacyCount: z.int() });
+const productPackSchema = pricedPackSchema.extend({ openPharmacyCount: z.int() });
 export type ProductPack = z.infer<typeof productPackSchema>;
 
 /** One row for each product, described by its pack that is closest to the source. */

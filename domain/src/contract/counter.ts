@@ -22,7 +22,7 @@ export const statusRequestSchema = z.object({
 });
 export type StatusRequest = z.infer<typeof statusRequestSchema>;
 
-export const counterOrderSchema = orderSchema.extend({
+const counterOrderSchema = orderSchema.extend({
   /** The lines of a live order for which the pharmacy has fewer packs than all orders hold. */
   shortages: z.array(z.object({ medicineId: medicineIdSchema, onHand: z.int(), held: z.int() })),
 });

@@ -13,7 +13,7 @@ export const citySchema = z.object({
 });
 export type City = z.infer<typeof citySchema>;
 
-export const regionSchema = z.object({
+const regionSchema = z.object({
   id: z.string(),
   name: z.string(),
   /** Ordered by population, descending. */

@@ -12,7 +12,7 @@ const storedListNameSchema = textSchema.max(
 export const listNameSchema = storedListNameSchema.min(1, EMPTY_LIST_NAME_MESSAGE);
 
 /** `isDeleted` records an un-starring; a later `updatedAt` can star the medicine again. */
-export const favouriteSchema = z.object({
+const favouriteSchema = z.object({
   medicineId: medicineIdSchema,
   addedAt: timestampSchema,
   updatedAt: timestampSchema,
@@ -21,7 +21,7 @@ export const favouriteSchema = z.object({
 export type Favourite = z.infer<typeof favouriteSchema>;
 
 /** `isDeleted` is final, whatever the `updatedAt` of another version. */
-export const medListSchema = z
+const medListSchema = z
   .object({
     id: uuidSchema,
     /** Empty in a deleted list, as is `items`. */

@@ -46,7 +46,7 @@ export interface SearchIndex {
   productCount: number;
 }
 
-function memoize<Result>(compute: (text: string) => Result): (text: string) => Result {
+function memoizeByText<Result>(compute: (text: string) => Result): (text: string) => Result {
   const results = new Map<string, Result>();
   return (text) => {
     const result = results.get(text) ?? compute(text);
@@ -73,9 +73,9 @@ function sortPacks(packs: IndexedPack[]): IndexedPack[] {
 
 function createProducts(packGroups: Pack[][]): IndexedProduct[] {
   // Packs repeat these texts, and equal ingredients must be one object to share index entries.
-  const getIngredients = memoize(createSearchText);
-  const getFormWords = memoize((form) => splitWords(foldCase(form)));
-  const getQuantityKeys = memoize((text) => listPackQuantityKeys(foldCase(text)));
+  const getIngredients = memoizeByText(createSearchText);
+  const getFormWords = memoizeByText((form) => splitWords(foldCase(form)));
+  const getQuantityKeys = memoizeByText((text) => listPackQuantityKeys(foldCase(text)));
   const indexPack = (pack: Pack): IndexedPack => ({
     pack,
     ingredients: getIngredients(pack.activeIngredients.join(' + ')),

@@ -19,11 +19,11 @@ function createTooLargeError(cause: string): ProblemError {
 function unpackArchive(bytes: Uint8Array): Promise<Unzipped> {
   return new Promise((resolve, reject) => {
     let remainingBytes = MAX_UNPACKED_MEGABYTES * 1024 * 1024;
-    const filter = ({ size, originalSize }: UnzipFileInfo): boolean => {
+    const reserveEntryBytes = ({ size, originalSize }: UnzipFileInfo): boolean => {
       remainingBytes -= Math.max(size, originalSize);
       return remainingBytes >= 0;
     };
-    unzip(bytes, { filter }, (error, entries) => {
+    unzip(bytes, { filter: reserveEntryBytes }, (error, entries) => {
       if (error) reject(error);
       else if (remainingBytes >= 0) resolve(entries);
       else reject(createTooLargeError(`после распаковки больше ${MAX_UNPACKED_MEGABYTES} МБ`));
