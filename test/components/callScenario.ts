@@ -4,8 +4,6 @@ import { createTestDevice, launchOffers } from './testDevice';
 /** 02:00 on a Thursday in Novosibirsk. */
 export const NIGHT = new Date('2027-01-07T02:00+07:00');
 
-export { pressButton as pressCallButton } from './cartScenario';
-
 /** A pharmacy for each of `pharmacyFields`, with ibuprofen at 100, 110, 120... roubles. */
 export async function createCallScenario(pharmacyFields, deviceOptions = {}) {
   const server = createMemoryServer();

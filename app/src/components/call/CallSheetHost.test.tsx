@@ -1,10 +1,6 @@
 import { createDailyHours } from '@medunitsa/dev/backend/memoryFixtures';
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import {
-  createCallScenario,
-  NIGHT,
-  pressCallButton,
-} from '../../../../test/components/callScenario';
+import { createCallScenario, NIGHT } from '../../../../test/components/callScenario';
 import { pressButton } from '../../../../test/components/cartScenario';
 
 const CLOSED_PHARMACY = {
@@ -25,7 +21,7 @@ async function callFirstPharmacy(pharmacyFields) {
   const scenario = await createCallScenario(pharmacyFields);
   await scenario.launchOffers();
   const { name, address } = scenario.pharmacies[0];
-  await pressCallButton(`Позвонить: ${name}, ${address}`);
+  await pressButton(`Позвонить: ${name}, ${address}`);
   return scenario;
 }
 
@@ -56,7 +52,7 @@ test('several numbers are listed with their labels before any is dialled', async
 test('the chosen number is dialled', async () => {
   const { openDialer } = await callFirstPharmacy([{ phones: PHONES }]);
 
-  await pressCallButton(/^Набрать 8 800 700-44-55/);
+  await pressButton(/^Набрать 8 800 700-44-55/);
 
   expect(openDialer.mock.calls).toEqual([['tel:88007004455']]);
 });
@@ -76,7 +72,7 @@ test('a closed pharmacy shows its opening time and the nearest open one before d
 test('a closed pharmacy can still be dialled', async () => {
   const { openDialer } = await callFirstPharmacy([CLOSED_PHARMACY]);
 
-  await pressCallButton(/^Набрать/);
+  await pressButton(/^Набрать/);
 
   expect(openDialer.mock.calls).toEqual([['tel:+73832000009']]);
 });
@@ -88,7 +84,7 @@ test('the next call skips a branch with the dialled number and updates the scrip
     { phone: '+73832239865', address: 'улица Кирова, 3' },
   ]);
 
-  await pressCallButton(/^Позвонить/, within(screen.getByTestId('call-candidate')));
+  await pressButton(/^Позвонить/, within(screen.getByTestId('call-candidate')));
 
   expect(await screen.findByTestId('call-script')).toHaveTextContent(/120 ₽.*улица Кирова, 3/);
   expect(openDialer.mock.calls).toEqual([['tel:88007004455'], ['tel:+73832239865']]);
@@ -114,8 +110,8 @@ test('a tap while the dialer is opening does not dial again', async () => {
   const { launchOffers } = await createCallScenario([{}], { dialer });
   await launchOffers();
 
-  await pressCallButton(/^Позвонить:/);
-  await pressCallButton(/^Набрать/);
+  await pressButton(/^Позвонить:/);
+  await pressButton(/^Набрать/);
 
   expect(dialer.openDialer).toHaveBeenCalledTimes(1);
 });

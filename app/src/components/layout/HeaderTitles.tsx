@@ -38,7 +38,7 @@ export function HeaderTitles({
             {subtitle}
           </Text>
         ) : null}
-        {titleAction && <Icon name="information-circle-outline" size={16} />}
+        {titleAction && <Icon name="chevron-down" size={14} />}
       </Row>
     </>
   );

@@ -3,6 +3,7 @@ import type { OfferRow } from '@medunitsa/domain/offers/offerRows';
 import type { OfferSummary } from '@medunitsa/domain/offers/offerSummary';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { MedicalDisclaimer } from '../../components/medicines/MedicalDisclaimer';
 import { OfferListRow } from '../../components/offers/OfferListRow';
 import { useDistanceFormatter } from '../../hooks/useDistanceFormatter';
@@ -83,9 +84,14 @@ export function OfferList({
         contentContainerStyle,
         { paddingTop: 0, paddingHorizontal: gutter - spacing.lg },
       ]}
-      ListHeaderComponentStyle={{ paddingHorizontal: spacing.lg }}
+      ListHeaderComponentStyle={styles.padded}
+      ListFooterComponentStyle={styles.padded}
       {...scrollProps}
       {...pullToRefresh}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  padded: { paddingHorizontal: spacing.lg },
+});

@@ -1,11 +1,7 @@
 import { buildWeeklyHours } from '@medunitsa/test/support/domainFixtures';
 import { ProblemError } from '@medunitsa/domain/contract/problem';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  createCallScenario,
-  NIGHT,
-  pressCallButton,
-} from '../../../../test/components/callScenario';
+import { createCallScenario, NIGHT } from '../../../../test/components/callScenario';
 import { createCartScenario, pressButton } from '../../../../test/components/cartScenario';
 
 beforeEach(() => jest.useFakeTimers({ now: NIGHT }));
@@ -77,7 +73,7 @@ test('a call names the offer from which the screen was opened', async () => {
   await launchOffers();
   fireEvent.press(screen.getByText('Вторая'));
 
-  await pressCallButton(/^Набрать/);
+  await pressButton(/^Набрать/);
 
   expect(await screen.findByTestId('call-script')).toHaveTextContent(/Ибупрофен.*110 ₽/);
 });
@@ -88,7 +84,7 @@ test('a call names the order from which the screen was opened', async () => {
   await launchApp(`/orders/${order.id}`);
   fireEvent.press(await screen.findByText('Первая'));
 
-  await pressCallButton(/^Набрать/);
+  await pressButton(/^Набрать/);
 
   expect(await screen.findByTestId('call-script')).toHaveTextContent(new RegExp(order.number));
 });

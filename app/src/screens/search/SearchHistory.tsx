@@ -3,12 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Column } from '../../components/layout/Column';
 import { ConfirmDialog } from '../../components/modals/ConfirmDialog';
 import { useIsOffline } from '../../store/connectivityStore';
-import {
-  clearRecentQueries,
-  useRecentQueries,
-  type RecentQuery,
-} from '../../store/recentQueriesStore';
-import { clearSavedOffers } from '../../store/savedOffersStore';
+import { useRecentQueries, type RecentQuery } from '../../store/recentQueriesStore';
+import { clearSearchHistory } from '../../store/searchHistory';
 import { RecentQueryChips } from './RecentQueryChips';
 import { SavedPackList } from './SavedPackList';
 import { SearchGuide } from './SearchGuide';
@@ -21,9 +17,7 @@ export function SearchHistory({ onPick }: { onPick: (query: RecentQuery) => void
   const [isConfirming, setIsConfirming] = useState(false);
 
   function clearHistory(): void {
-    clearRecentQueries();
-    // Saved offers name the same medicines, and Search lists them while offline.
-    clearSavedOffers();
+    clearSearchHistory();
     setIsConfirming(false);
   }
 
