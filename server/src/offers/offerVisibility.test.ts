@@ -52,7 +52,11 @@ async function saveModel(model) {
   for (const [index, { isClosed, uploadAgeHours, stock }] of model.entries()) {
     const [pharmacy] = await server.db
       .update(pharmacies)
-      .set({ isClosed, stockUpdatedAt: subHours(server.clock.now(), uploadAgeHours) })
+      .set({
+        isClosed,
+        revision: sql`${pharmacies.revision} + 1`,
+        stockUpdatedAt: subHours(server.clock.now(), uploadAgeHours),
+      })
       .where(eq(pharmacies.externalId, pharmacyIds[index]))
       .returning();
     await server.db.insert(offers).values(

@@ -12,7 +12,7 @@ import { cityParamsSchema } from '../regions/cityLookup';
 import { medicineParamsSchema, resolveCityScope } from './cityScope';
 import { listPackOffers } from './listPackOffers';
 import { searchList } from './searchList';
-import { prepareVisibleOffersQuery } from './visibleOffersQuery';
+import { createOfferCache } from './offerCache';
 
 const offersRoute = createRoute({
   method: 'get',
@@ -31,12 +31,12 @@ const listSearchRoute = createRoute({
 });
 
 export function registerOfferRoutes(router: Router, dependencies: RouteDependencies): void {
-  const queryVisibleOffers = prepareVisibleOffersQuery(dependencies.db);
+  const offerCache = createOfferCache(dependencies.db);
 
   router.openapi(offersRoute, async (c) => {
     const { city, id } = c.req.valid('param');
     const scope = await resolveCityScope(dependencies, city, [id]);
-    const response = await listPackOffers(queryVisibleOffers, scope, id);
+    const response = await listPackOffers(offerCache, scope, id);
     return respondWithJsonText(c, JSON.stringify(response));
   });
 
@@ -44,7 +44,7 @@ export function registerOfferRoutes(router: Router, dependencies: RouteDependenc
     const { items } = c.req.valid('json');
     const medicineIds = items.map((item) => item.medicineId);
     const scope = await resolveCityScope(dependencies, c.req.valid('param').city, medicineIds);
-    const response = await searchList(queryVisibleOffers, scope, items);
+    const response = await searchList(offerCache, scope, items);
     return respondWithJsonText(c, JSON.stringify(response));
   });
 }

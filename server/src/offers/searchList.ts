@@ -1,11 +1,14 @@
+import { groupItems } from '@medunitsa/domain/catalogue/collections';
 import { mergeListItems } from '@medunitsa/domain/catalogue/mergeListItems';
 import type {
   ListItem,
   ListSearchResponse,
   MakerOffers,
 } from '@medunitsa/domain/contract/listSearch';
+import type { AvailableOffer } from './availableOffersQuery';
 import type { CityScope } from './cityScope';
-import type { VisibleOffer, VisibleOffersQuery, VisiblePharmacy } from './visibleOffersQuery';
+import type { OfferCache } from './offerCache';
+import type { VisiblePharmacy } from './visiblePharmaciesQuery';
 
 interface Upload {
   pharmacy: VisiblePharmacy;
@@ -13,30 +16,32 @@ interface Upload {
 }
 
 /** Oldest first, which keeps the differences between upload times small. */
-function collectUploads(makerGroups: VisibleOffer[][]): Upload[] {
-  const pharmacies = new Set<VisiblePharmacy>();
-  for (const offers of makerGroups) {
-    for (const offer of offers) pharmacies.add(offer.pharmacy);
+function collectUploads(offersByPack: AvailableOffer[][], pharmacies: VisiblePharmacy[]): Upload[] {
+  const pharmacyIds = new Set<number>();
+  for (const offers of offersByPack) {
+    for (const offer of offers) pharmacyIds.add(offer.pharmacyId);
   }
-  return [...pharmacies]
+  return pharmacies
+    .filter((pharmacy) => pharmacyIds.has(pharmacy.id))
     .map((pharmacy) => ({ pharmacy, timeMs: Date.parse(pharmacy.updatedAt) }))
     .sort((first, second) => first.timeMs - second.timeMs);
 }
 
+/** `offers` are one maker's, cheapest first. */
 function encodeMakerOffers(
-  offers: VisibleOffer[],
-  pharmacyIndexes: Map<VisiblePharmacy, number>,
+  offers: AvailableOffer[],
+  indexesByPharmacyId: Map<number, number>,
 ): MakerOffers {
-  const lowestKopecks = offers.reduce((lowest, { price }) => Math.min(lowest, price), Infinity);
-  const quantities = new Array<number>(pharmacyIndexes.size).fill(0);
-  const extraKopecks = new Array<number>(pharmacyIndexes.size).fill(0);
-  for (const { pharmacy, price, quantity } of offers) {
-    const pharmacyIndex = pharmacyIndexes.get(pharmacy) as number;
+  const { medicineId, price: lowestKopecks } = offers[0];
+  const quantities = new Array<number>(indexesByPharmacyId.size).fill(0);
+  const extraKopecks = new Array<number>(indexesByPharmacyId.size).fill(0);
+  for (const { pharmacyId, price, quantity } of offers) {
+    const pharmacyIndex = indexesByPharmacyId.get(pharmacyId) as number;
     quantities[pharmacyIndex] = quantity;
     extraKopecks[pharmacyIndex] = price - lowestKopecks;
   }
   return {
-    medicineId: String(offers[0].medicineId),
+    medicineId: String(medicineId),
     quantities,
     lowestKopecks,
     extraKopecks: extraKopecks.filter((_, pharmacyIndex) => quantities[pharmacyIndex] > 0),
@@ -45,26 +50,30 @@ function encodeMakerOffers(
 
 /** Builds the compact reply that `decodeListOffers` reads. */
 export async function searchList(
-  queryVisibleOffers: VisibleOffersQuery,
+  offerCache: OfferCache,
   scope: CityScope,
   requestedItems: ListItem[],
 ): Promise<ListSearchResponse> {
   const items = mergeListItems(scope.catalogue.packIndex, requestedItems);
   const packs = items.map((item) => item.pack);
-  const { directoryVersion, makerGroupsByPack } = await queryVisibleOffers(scope, packs);
-  const uploads = collectUploads(makerGroupsByPack.flat());
-  const pharmacyIndexes = new Map(uploads.map(({ pharmacy }, index) => [pharmacy, index]));
+  const { directoryVersion, pharmaciesById, offersByPack } = await offerCache.getCurrentOffers(
+    scope,
+    packs,
+  );
+  const uploads = collectUploads(offersByPack, [...pharmaciesById.values()]);
+  const indexesByPharmacyId = new Map(uploads.map(({ pharmacy }, index) => [pharmacy.id, index]));
   return {
     directoryVersion,
     pharmacyIds: uploads.map(({ pharmacy }) => pharmacy.externalId),
     updatedAtDeltasMs: uploads.map(
       ({ timeMs }, index) => timeMs - (index > 0 ? uploads[index - 1].timeMs : 0),
     ),
-    items: items.map((item, itemIndex) => ({
-      ...item,
-      offersByMaker: makerGroupsByPack[itemIndex].map((offers) =>
-        encodeMakerOffers(offers, pharmacyIndexes),
-      ),
-    })),
+    items: items.map((item, itemIndex) => {
+      const makerGroups = groupItems(offersByPack[itemIndex], (offer) => offer.medicineId);
+      const offersByMaker = Array.from(makerGroups.values(), (offers) =>
+        encodeMakerOffers(offers, indexesByPharmacyId),
+      );
+      return { ...item, offersByMaker };
+    }),
   };
 }

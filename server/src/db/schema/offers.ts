@@ -23,7 +23,7 @@ export const offers = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.pharmacyId, table.medicineId] }),
-    index('offers_city_pack_index').on(table.cityId, table.packId),
+    index('offers_city_pack_index').on(table.cityId, table.packId, table.pharmacyId),
     check('offers_quantities_not_negative', sql`${table.onHand} >= 0 and ${table.held} >= 0`),
   ],
 );

@@ -21,6 +21,8 @@ export const pharmacies = pgTable(
     cityId: integer()
       .notNull()
       .references(() => cities.id),
+    /** Incremented by `lockPharmacies`, and so by every change to the pharmacy's offers. */
+    revision: integer().notNull().default(0),
     stockUpdatedAt: timestamp({ withTimezone: true }),
     isClosed: boolean().notNull().default(false),
     areOrdersPaused: boolean().notNull().default(false),

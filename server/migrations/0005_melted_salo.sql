@@ -1,1 +1,0 @@
-ALTER TABLE "medicines" ADD COLUMN "source_row" jsonb NOT NULL;
