@@ -17,6 +17,14 @@ export function lookUpTerm(tree: PrefixTree, term: Term, maxCost: number): TermL
   return { term, prefixes, entryCount };
 }
 
+/** Correcting every word of a long query multiplies the work, so only unknown words are corrected. */
+function lookUpWord(tree: PrefixTree, term: Term, maxCost: number): TermLookup {
+  const exactLookup = lookUpTerm(tree, term, 0);
+  return exactLookup.entryCount > 0 || maxCost === 0
+    ? exactLookup
+    : lookUpTerm(tree, term, maxCost);
+}
+
 function compareMatches(left: TermMatch, right: TermMatch): number {
   return (
     left.cost - right.cost ||
@@ -86,7 +94,8 @@ export function addMatchingProducts(
   const lookups: TermLookup[] = [];
   let rarest: TermLookup | undefined;
   for (const term of terms) {
-    const lookup = lookUpTerm(tree, term, maxCost);
+    const lookup =
+      terms.length > 1 ? lookUpWord(tree, term, maxCost) : lookUpTerm(tree, term, maxCost);
     lookups.push(lookup);
     if (term.formQualifier) continue;
     if (lookup.entryCount === 0) return;

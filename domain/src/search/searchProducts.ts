@@ -1,7 +1,7 @@
 import { MIN_QUERY_LENGTH } from '../contract/limits';
 import type { Suggestion } from '../contract/suggestions';
 import { buildSuggestion } from './buildSuggestion';
-import { SLIP_COST, SOUND_COST, WRONG_LETTER_COST } from './editCosts';
+import { SLIP_COST, SOUND_COST, UNFINISHED_WORD_COST, WRONG_LETTER_COST } from './editCosts';
 import { switchKeyboardLayout } from './keyboardLayout';
 import { hasLatinLetters } from './latinSpelling';
 import { addMatchingProducts, lookUpTerm } from './matchProducts';
@@ -29,6 +29,7 @@ const CYRILLIC_QUERY_PASSES = [
   { isLayoutSwitched: false, maxCost: SLIP_COST },
   { isLayoutSwitched: false, maxCost: WRONG_LETTER_COST },
   { isLayoutSwitched: true, maxCost: SOUND_COST },
+  { isLayoutSwitched: false, maxCost: SLIP_COST + UNFINISHED_WORD_COST },
   { isLayoutSwitched: false, maxCost: LAST_PASS_MAX_COST },
 ];
 const LATIN_QUERY_PASSES = [

@@ -2,7 +2,6 @@ import type { Router } from './router';
 
 /** The routes whose replies hold personal data or credentials, or show what was searched for. */
 const PRIVATE_PATHS = [
-  '/v1/cities/:city/suggestions/*',
   '/v1/cities/:city/medicines/*',
   '/v1/auth/*',
   '/v1/account/*',

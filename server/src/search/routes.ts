@@ -21,12 +21,15 @@ const suggestionsRoute = createRoute({
 
 export function registerSearchRoutes(router: Router, dependencies: RouteDependencies): void {
   const findCitySuggestions = createSuggestionFinder(dependencies);
-  // This route runs on every keystroke, and the validator middleware of `router.openapi` costs
-  // about as much as a search. The route is therefore documented and validated separately.
+  // This route runs on every keystroke, and middleware costs about as much as a search. It
+  // therefore validates its request and sets its headers itself.
   router.openAPIRegistry.registerPath(suggestionsRoute);
   router.get(suggestionsRoute.getRoutingPath(), async (c) => {
     const request = requestSchema.safeParse({ city: c.req.param('city'), q: c.req.query('q') });
     if (!request.success) throw createValidationError(request.error);
-    return c.json({ suggestions: await findCitySuggestions(request.data.city, request.data.q) });
+    const suggestions = await findCitySuggestions(request.data.city, request.data.q);
+    return new Response(JSON.stringify({ suggestions }), {
+      headers: { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' },
+    });
   });
 }
