@@ -5,6 +5,7 @@ import type { Suggestion } from '@medunitsa/domain/contract/suggestions';
 import { createSearchIndex } from '@medunitsa/domain/search/searchIndex';
 import { searchProducts } from '@medunitsa/domain/search/searchProducts';
 import { createStockLookup } from '@medunitsa/domain/search/stockLookup';
+import { buildCatalogueRow } from './catalogueRows';
 
 type SearchRow = Partial<CatalogueRow> & { tradeName: string; isInStock?: boolean };
 
@@ -13,16 +14,7 @@ export function createTestSearch(rows: SearchRow[]): (queryText: string) => Sugg
   const packs = buildPacks(
     rows.map((row, index) => ({
       medicineId: String(index + 1),
-      activeIngredients: '',
-      form: 'таблетки',
-      dosage: '',
-      packSize: 20,
-      packText: '',
-      manufacturer: 'Синтез',
-      barcode: null,
-      prescriptionRequired: null,
-      restricted: null,
-      ...row,
+      ...buildCatalogueRow({ activeIngredients: '', dosage: '', ...row }),
     })),
   );
   const products = [...groupItems(packs, ({ productKey }) => productKey).values()];

@@ -61,9 +61,9 @@ export function ensureCartLines(pharmacy: Pharmacy, lines: readonly OfferSelecti
 
 /** A `qty` of 0 removes the line and offers undo in a message that names `tradeName`. */
 export function setCartQuantity(key: LineKey, qty: number, tradeName: string): void {
-  const edit = (cart: Cart): Cart => setLineQuantity(cart, key, qty);
-  if (qty > 0) editCart(edit);
-  else editCartWithUndo(edit, i18n.t('cart:removed', { name: tradeName }));
+  const applyQuantity = (cart: Cart): Cart => setLineQuantity(cart, key, qty);
+  if (qty > 0) editCart(applyQuantity);
+  else editCartWithUndo(applyQuantity, i18n.t('cart:removed', { name: tradeName }));
 }
 
 export function saveCartOffers(cityOffers: CityOffers): void {

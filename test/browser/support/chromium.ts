@@ -4,7 +4,7 @@ import type { LaunchOptions } from '@playwright/test';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function findChromium(): string {
+function findChromium(): string {
   if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
   const directories = process.env.PATH?.split(delimiter) ?? [];
   const executablePath = EXECUTABLE_NAMES.flatMap((name) =>
